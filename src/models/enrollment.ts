@@ -1,0 +1,17 @@
+import {z} from 'zod/v3';
+import {dateSchema, idSchema, nameSchema, syncedRecordSchema, weekdaySchema} from './common';
+import {MAX_PROGRAM_WEEKS} from './program';
+
+export const enrollmentSchema = syncedRecordSchema.extend({
+  programId: idSchema,
+  title: nameSchema,
+  state: z.enum(['active', 'paused', 'completed', 'abandoned']),
+  startDate: dateSchema,
+  /** The date of the latest resume. No session is derived for an earlier date. */
+  resumeDate: dateSchema.optional(),
+  trainingDays: z.array(weekdaySchema).min(1).max(7),
+  sessionsPerWeek: z.number().int().min(1).max(7),
+  /** One per session, in order. The weeks of a block repeat the same ids. */
+  workoutIds: z.array(idSchema).min(1).max(MAX_PROGRAM_WEEKS * 7),
+});
+export type Enrollment = z.infer<typeof enrollmentSchema>;
