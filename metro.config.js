@@ -1,0 +1,18 @@
+const path = require('node:path');
+const {getDefaultConfig} = require('expo/metro-config');
+const {withNativeWind} = require('nativewind/metro');
+
+const OUTPUT_DIRECTORIES = ['out', '.dev-data', 'functions/lib', 'dev/functions/lib'];
+
+function createDirectoryPattern(directory) {
+  const escapedPath = path.join(__dirname, directory).replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+  return new RegExp(`^${escapedPath}[\\\\/]`);
+}
+
+const config = getDefaultConfig(__dirname);
+config.resolver.blockList = [config.resolver.blockList]
+  .flat()
+  .concat(OUTPUT_DIRECTORIES.map(createDirectoryPattern));
+
+// `inlineRem` 16 makes Tailwind's spacing scale a multiple of 4 dp; NativeWind's default is 14.
+module.exports = withNativeWind(config, {input: './global.css', inlineRem: 16});

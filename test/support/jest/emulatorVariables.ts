@@ -1,0 +1,3 @@
+import {getEmulatorVariables} from '../../../dev/emulators';
+
+Object.assign(process.env, getEmulatorVariables());
