@@ -12,6 +12,9 @@ export const enrollmentSchema = syncedRecordSchema.extend({
   trainingDays: z.array(weekdaySchema).min(1).max(7),
   sessionsPerWeek: z.number().int().min(1).max(7),
   /** One per session, in order. The weeks of a block repeat the same ids. */
-  workoutIds: z.array(idSchema).min(1).max(MAX_PROGRAM_WEEKS * 7),
+  workoutIds: z
+    .array(idSchema)
+    .min(1)
+    .max(MAX_PROGRAM_WEEKS * 7),
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;

@@ -3,23 +3,72 @@ import {idSchema, nameSchema, syncedRecordSchema} from './common';
 import {MAX_DISTANCE_METERS, MAX_REPS, MAX_SECONDS, MAX_SETS} from './target';
 
 export const EQUIPMENT = [
-  'dumbbell', 'barbell', 'kettlebell', 'band', 'bench', 'pullup_bar', 'cable', 'machine', 'cardio_machine', 'jump_rope',
+  'dumbbell',
+  'barbell',
+  'kettlebell',
+  'band',
+  'bench',
+  'pullup_bar',
+  'cable',
+  'machine',
+  'cardio_machine',
+  'jump_rope',
 ] as const;
 export type Equipment = (typeof EQUIPMENT)[number];
 export const equipmentListSchema = z.array(z.enum(EQUIPMENT)).max(EQUIPMENT.length);
 
 export const MUSCLES = [
-  'chest', 'shoulders', 'triceps', 'biceps', 'forearms', 'lats', 'upper_back', 'traps', 'lower_back', 'abs', 'obliques',
-  'glutes', 'quads', 'hamstrings', 'adductors', 'hip_flexors', 'calves',
+  'chest',
+  'shoulders',
+  'triceps',
+  'biceps',
+  'forearms',
+  'lats',
+  'upper_back',
+  'traps',
+  'lower_back',
+  'abs',
+  'obliques',
+  'glutes',
+  'quads',
+  'hamstrings',
+  'adductors',
+  'hip_flexors',
+  'calves',
 ] as const;
 export type Muscle = (typeof MUSCLES)[number];
 const muscleListSchema = z.array(z.enum(MUSCLES)).max(MUSCLES.length);
 
 export const MOVEMENT_PATTERNS = [
-  'squat', 'hinge', 'lunge', 'hip_extension', 'horizontal_push', 'vertical_push', 'horizontal_pull', 'vertical_pull',
-  'chest_fly', 'shoulder_raise', 'rear_shoulder', 'shrug', 'elbow_flexion', 'elbow_extension', 'knee_extension',
-  'knee_flexion', 'hip_abduction', 'hip_adduction', 'calf_raise', 'core_flexion', 'core_stability', 'core_rotation',
-  'back_extension', 'carry', 'conditioning', 'steady_cardio', 'warmup', 'stretch', 'other',
+  'squat',
+  'hinge',
+  'lunge',
+  'hip_extension',
+  'horizontal_push',
+  'vertical_push',
+  'horizontal_pull',
+  'vertical_pull',
+  'chest_fly',
+  'shoulder_raise',
+  'rear_shoulder',
+  'shrug',
+  'elbow_flexion',
+  'elbow_extension',
+  'knee_extension',
+  'knee_flexion',
+  'hip_abduction',
+  'hip_adduction',
+  'calf_raise',
+  'core_flexion',
+  'core_stability',
+  'core_rotation',
+  'back_extension',
+  'carry',
+  'conditioning',
+  'steady_cardio',
+  'warmup',
+  'stretch',
+  'other',
 ] as const;
 export type MovementPattern = (typeof MOVEMENT_PATTERNS)[number];
 

@@ -1,7 +1,14 @@
 import {z} from 'zod/v3';
 import {dateSchema, epochMsSchema, idSchema, syncedRecordSchema} from './common';
 
-export const GOAL_TYPES = ['strength', 'endurance', 'weight_loss', 'muscle', 'cardio', 'mobility'] as const;
+export const GOAL_TYPES = [
+  'strength',
+  'endurance',
+  'weight_loss',
+  'muscle',
+  'cardio',
+  'mobility',
+] as const;
 export type GoalType = (typeof GOAL_TYPES)[number];
 
 export const goalSchema = syncedRecordSchema.extend({

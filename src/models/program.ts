@@ -4,7 +4,13 @@ import {equipmentListSchema, EXPERIENCE_LEVELS} from './exercise';
 import {GOAL_TYPES} from './goal';
 import {taskTemplateSchema} from './workout';
 
-export const PROGRAM_CATEGORIES = ['strength', 'endurance', 'weight_loss', 'hiit', 'special'] as const;
+export const PROGRAM_CATEGORIES = [
+  'strength',
+  'endurance',
+  'weight_loss',
+  'hiit',
+  'special',
+] as const;
 export type ProgramCategory = (typeof PROGRAM_CATEGORIES)[number];
 
 export const MAX_PROGRAM_WEEKS = 52;

@@ -1,0 +1,58 @@
+import type {RecordChanges} from '../models/collections';
+import type {Enrollment} from '../models/enrollment';
+import type {ProgramWithPlan} from '../models/program';
+import {createRandomId} from './ids';
+import type {TrainingData} from './trainingData';
+import {getWorkoutChanges, type WorkoutChanges, type WorkoutContext} from './workoutRecords';
+
+interface EnrollmentContext extends WorkoutContext {
+  data: TrainingData;
+}
+
+/** Returns the enrollments that are active or paused. */
+export function getOpenEnrollments(enrollments: readonly Enrollment[]): Enrollment[] {
+  return enrollments.filter(({state}) => state === 'active' || state === 'paused');
+}
+
+/**
+ * Returns the records that start `program` today and leave any open enrollment. The sessions are
+ * copied into the user's workouts, so that the enrollment needs no catalog or entitlement later.
+ */
+export function getEnrollmentChanges(
+  program: ProgramWithPlan,
+  trainingDays: readonly number[],
+  context: EnrollmentContext,
+): RecordChanges {
+  const source = program.generatedFor ? 'ai' : 'program';
+  const sessionChanges: WorkoutChanges[] = [];
+  const workoutIds: string[] = [];
+  for (const {sessions, weekCount} of program.blocks) {
+    const drafts = sessions.map(
+      session => ({...session, id: createRandomId(), source, programId: program.id}) as const,
+    );
+    sessionChanges.push(...drafts.map(draft => getWorkoutChanges(draft, context)));
+    for (let weekIndex = 0; weekIndex < weekCount; weekIndex++) {
+      workoutIds.push(...drafts.map(({id}) => id));
+    }
+  }
+  return {
+    workouts: sessionChanges.flatMap(changes => changes.workouts),
+    workoutTasks: sessionChanges.flatMap(changes => changes.workoutTasks),
+    enrollments: [
+      ...getOpenEnrollments(context.data.enrollments).map(enrollment => ({
+        ...enrollment,
+        state: 'abandoned' as const,
+      })),
+      {
+        id: createRandomId(),
+        programId: program.id,
+        title: program.title,
+        state: 'active',
+        startDate: context.today,
+        trainingDays: [...trainingDays],
+        sessionsPerWeek: program.sessionsPerWeek,
+        workoutIds,
+      },
+    ],
+  };
+}

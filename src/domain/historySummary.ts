@@ -1,0 +1,109 @@
+import type {DailyTask} from '../models/dailyTask';
+import {addTaskToEnrollmentSummary, type EnrollmentSummary} from './enrollmentSummary';
+import {addSetsToBests, type PersonalBests} from './personalBests';
+import type {CompletedTask} from './progression';
+import {getBestOneRepMax} from './sets';
+import {extendStreak, type Streak} from './streak';
+
+/** A done task, reduced to what later targets depend on. */
+export interface TaskResult extends CompletedTask {
+  date: string;
+  sessionIndex?: number;
+}
+
+export interface ExerciseSummary {
+  doneCount: number;
+  lastResult: TaskResult;
+  /** The note of the last done task. */
+  lastNote?: string;
+  latestOneRepMaxKg?: number;
+  bests: PersonalBests;
+}
+
+/** Everything that Today needs from past tasks. It is plain JSON. */
+export interface HistorySummary {
+  doneTaskCount: number;
+  latestStreak?: Streak;
+  longestStreakLength: number;
+  /** By exercise id. */
+  exercises: Record<string, ExerciseSummary>;
+  /** The last two results by progression key, oldest first. */
+  progressionResults: Record<string, TaskResult[]>;
+  /** By enrollment id. */
+  enrollments: Record<string, EnrollmentSummary>;
+}
+
+export function createEmptySummary(): HistorySummary {
+  return {
+    doneTaskCount: 0,
+    longestStreakLength: 0,
+    exercises: {},
+    progressionResults: {},
+    enrollments: {},
+  };
+}
+
+/**
+ * Returns `summary` extended by `tasks`, which may be in any order but must not precede, by date,
+ * the tasks already summarized. Pass tombstones too: a removed task closes a program session.
+ */
+export function addTasksToSummary(
+  summary: HistorySummary,
+  tasks: readonly DailyTask[],
+): HistorySummary {
+  const result: HistorySummary = {
+    ...summary,
+    exercises: {...summary.exercises},
+    progressionResults: {...summary.progressionResults},
+    enrollments: {...summary.enrollments},
+  };
+  for (const task of [...tasks].sort(compareByCompletion)) {
+    if (task.enrollmentId) {
+      result.enrollments[task.enrollmentId] = addTaskToEnrollmentSummary(
+        result.enrollments[task.enrollmentId],
+        task,
+      );
+    }
+    if (task.status === 'done' && !task.deleted) {
+      addDoneTask(result, task);
+    }
+  }
+  return result;
+}
+
+type CompletionOrder = Pick<DailyTask, 'date' | 'completedAt' | 'position'>;
+
+/** Orders by date, then by completion time with unfinished tasks last, then by position. */
+export function compareByCompletion(first: CompletionOrder, second: CompletionOrder): number {
+  if (first.date !== second.date) {
+    return first.date < second.date ? -1 : 1;
+  }
+  const timeDifference =
+    (first.completedAt ?? Number.MAX_SAFE_INTEGER) -
+    (second.completedAt ?? Number.MAX_SAFE_INTEGER);
+  return timeDifference || first.position - second.position;
+}
+
+function addDoneTask(summary: HistorySummary, task: DailyTask): void {
+  const {date, target, setLogs, sessionIndex, exerciseId, progressionKey} = task;
+  const taskResult: TaskResult = {date, target, setLogs, effort: task.effort ?? null, sessionIndex};
+
+  summary.doneTaskCount += 1;
+  summary.latestStreak = extendStreak(summary.latestStreak, date);
+  summary.longestStreakLength = Math.max(summary.longestStreakLength, summary.latestStreak.length);
+
+  const exercise = summary.exercises[exerciseId];
+  summary.exercises[exerciseId] = {
+    doneCount: (exercise?.doneCount ?? 0) + 1,
+    lastResult: taskResult,
+    lastNote: task.note,
+    latestOneRepMaxKg: getBestOneRepMax(setLogs) ?? exercise?.latestOneRepMaxKg,
+    bests: addSetsToBests(exercise?.bests ?? {}, setLogs),
+  };
+  if (progressionKey) {
+    const lastResult = summary.progressionResults[progressionKey]?.at(-1);
+    summary.progressionResults[progressionKey] = lastResult
+      ? [lastResult, taskResult]
+      : [taskResult];
+  }
+}

@@ -1,0 +1,30 @@
+import type {RecordChanges} from '../models/collections';
+import type {Enrollment} from '../models/enrollment';
+import {findNewBadges} from './badges';
+import {getEnrollmentProgress, type ProgramContext} from './programSessions';
+
+export type MilestoneChanges = Required<Pick<RecordChanges, 'userBadges' | 'enrollments'>>;
+
+/** Returns the badges to award and the enrollments whose completion has changed. */
+export function getMilestoneChanges(context: ProgramContext, now: number): MilestoneChanges {
+  return {
+    userBadges: findNewBadges(context).map(id => ({id, earnedAt: now})),
+    enrollments: context.data.enrollments.flatMap(enrollment => {
+      const state = getExpectedState(enrollment, context);
+      return state === enrollment.state ? [] : [{...enrollment, state}];
+    }),
+  };
+}
+
+function getExpectedState(enrollment: Enrollment, context: ProgramContext): Enrollment['state'] {
+  const {finishedSessionCount, sessionCount} = getEnrollmentProgress(enrollment, context);
+  if (enrollment.state === 'active' && finishedSessionCount === sessionCount) {
+    return 'completed';
+  }
+  const lastAttempt = context.summary.enrollments[enrollment.id]?.lastAttempt;
+  const isLastTaskUndone =
+    finishedSessionCount === sessionCount - 1 &&
+    lastAttempt?.sessionIndex === sessionCount - 1 &&
+    lastAttempt.date === context.today;
+  return enrollment.state === 'completed' && isLastTaskUndone ? 'active' : enrollment.state;
+}
