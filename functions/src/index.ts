@@ -1,11 +1,31 @@
 import {initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
+import {defineSecret, defineString} from 'firebase-functions/params';
+import {createStoreVerifiers} from './billing/createStoreVerifiers';
 import {createFunctions} from './createFunctions';
 
 const app = initializeApp();
 
-export const {deleteAccount} = createFunctions({
+const appStoreBundleId = defineString('APP_STORE_BUNDLE_ID', {default: ''});
+const appStoreIssuerId = defineString('APP_STORE_ISSUER_ID', {default: ''});
+const appStoreKeyId = defineString('APP_STORE_KEY_ID', {default: ''});
+const appStorePrivateKey = defineSecret('APP_STORE_PRIVATE_KEY');
+const playPackageName = defineString('PLAY_PACKAGE_NAME', {default: ''});
+
+export const {deleteAccount, verifyPurchase} = createFunctions({
   firestore: getFirestore(app),
   auth: getAuth(app),
+  getNow: Date.now,
+  storeSecrets: [appStorePrivateKey],
+  getStoreVerifiers: () =>
+    createStoreVerifiers({
+      appStore: {
+        bundleId: appStoreBundleId.value(),
+        issuerId: appStoreIssuerId.value(),
+        keyId: appStoreKeyId.value(),
+        privateKeyPem: appStorePrivateKey.value(),
+      },
+      playPackageName: playPackageName.value(),
+    }),
 });

@@ -6,6 +6,8 @@ export const CALLABLE_ERROR_REASONS = [
   'account_deleted',
   'invalid_input',
   'pro_required',
+  'store_unconfigured',
+  'store_unavailable',
   'quota_exceeded',
 ] as const;
 export type CallableErrorReason = (typeof CALLABLE_ERROR_REASONS)[number];

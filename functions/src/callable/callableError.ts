@@ -8,6 +8,8 @@ const ERROR_CODES: Record<CallableErrorReason, FunctionsErrorCode> = {
   account_deleted: 'permission-denied',
   invalid_input: 'invalid-argument',
   pro_required: 'permission-denied',
+  store_unconfigured: 'failed-precondition',
+  store_unavailable: 'unavailable',
   quota_exceeded: 'resource-exhausted',
 };
 
