@@ -9,21 +9,32 @@ import {notificationSlotSchema} from './notificationSlot';
 import {profileSchema} from './profile';
 import {workoutSchema, workoutTaskSchema} from './workout';
 
-/** Every owner-written record type. An entry here and a Firestore rule make a type sync. */
+/**
+ * Every owner-written record type, in write order: a record is stored before the records that make
+ * it visible, because a write to several collections is not atomic.
+ */
 export const collectionSchemas = {
-  profiles: profileSchema,
-  goals: goalSchema,
   customExercises: customExerciseSchema,
-  workouts: workoutSchema,
   workoutTasks: workoutTaskSchema,
+  workouts: workoutSchema,
   enrollments: enrollmentSchema,
+  goals: goalSchema,
   dailyTasks: dailyTaskSchema,
   userBadges: userBadgeSchema,
   notificationSlots: notificationSlotSchema,
+  profiles: profileSchema,
 };
 
 export type CollectionName = keyof typeof collectionSchemas;
 export type CollectionRecord<C extends CollectionName> = z.infer<(typeof collectionSchemas)[C]>;
+export type AnyRecord = CollectionRecord<CollectionName>;
+
+export const COLLECTION_NAMES = Object.keys(collectionSchemas) as CollectionName[];
+
+export interface CollectionEntry {
+  collection: CollectionName;
+  record: AnyRecord;
+}
 
 /** Whole records to create or replace, by collection. `deleted: true` writes a tombstone. */
 export type RecordChanges = {[C in CollectionName]?: readonly RecordInput<CollectionRecord<C>>[]};

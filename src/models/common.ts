@@ -10,7 +10,8 @@ export const epochMsSchema = z.number().int().nonnegative();
 
 /** Fields of every record that syncs. The owner is given by the storage key or document path. */
 export const syncedRecordSchema = z.object({
-  id: idSchema,
+  /** Also the Firestore document id, which cannot be `.`, `..` or `__name__`, or contain `/`. */
+  id: idSchema.regex(/^(?!\.\.?$|__.*__$)[^/]+$/),
   updatedAt: epochMsSchema,
   deleted: z.boolean(),
 });
