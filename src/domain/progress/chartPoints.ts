@@ -1,0 +1,37 @@
+import {addDays, getWeekStart} from '../dates';
+
+export interface ChartPoint {
+  date: string;
+  value: number;
+}
+
+/** Both dates are inclusive. */
+export interface ChartRange {
+  startDate: string;
+  endDate: string;
+}
+
+export const RANGE_WEEK_COUNTS = {fourWeeks: 4, twelveWeeks: 12, year: 52} as const;
+export type RangeName = keyof typeof RANGE_WEEK_COUNTS;
+
+/** Returns the range of whole weeks whose last week is the current one, up to `today`. */
+export function getChartRange(rangeName: RangeName, today: string): ChartRange {
+  const earlierWeekCount = RANGE_WEEK_COUNTS[rangeName] - 1;
+  return {startDate: addDays(getWeekStart(today), -7 * earlierWeekCount), endDate: today};
+}
+
+export function filterByRange<T extends {date: string}>(
+  items: readonly T[],
+  range: ChartRange,
+): T[] {
+  return items.filter(({date}) => date >= range.startDate && date <= range.endDate);
+}
+
+/** Returns the last value minus the first; undefined with fewer than two points. */
+export function getChange(points: readonly ChartPoint[]): number | undefined {
+  const [firstPoint] = points;
+  const lastPoint = points.at(-1);
+  return firstPoint && lastPoint && points.length > 1
+    ? lastPoint.value - firstPoint.value
+    : undefined;
+}

@@ -1,0 +1,31 @@
+import {useQuery} from '@tanstack/react-query';
+import {useServices} from '../../contexts/ServicesContext';
+import {
+  readConnectionState,
+  type ConnectionState,
+  type ConnectionStatus,
+} from '../../db/health/readConnectionState';
+import type {HealthProvider} from '../../lib/health/healthStore';
+import {HEALTH_QUERY_OPTIONS, healthKeys, useHealthRepository} from './healthQueries';
+
+export type HealthStatus = ConnectionStatus | 'loading';
+
+export interface HealthConnectionState extends Omit<ConnectionState, 'status'> {
+  status: HealthStatus;
+  provider: HealthProvider;
+}
+
+export function useHealthConnection(): HealthConnectionState {
+  const {healthStore} = useServices();
+  const repository = useHealthRepository();
+  const {data, isError} = useQuery({
+    ...HEALTH_QUERY_OPTIONS,
+    queryKey: healthKeys.connection,
+    queryFn: () => readConnectionState(repository, healthStore),
+  });
+  const {provider} = healthStore;
+  if (isError || !data) {
+    return {status: isError ? 'failed' : 'loading', readableKinds: [], provider};
+  }
+  return {...data, provider};
+}

@@ -1,0 +1,21 @@
+import {useEffect} from 'react';
+import {AppState} from 'react-native';
+import {useHealthActions} from './useHealthActions';
+
+/** Imports from the health store on mount and on each return to the foreground. Mount it once. */
+export function useHealthRefresh(): void {
+  const {refresh} = useHealthActions();
+  useEffect(() => {
+    function refreshSilently(): void {
+      // `useHealthConnection` reports the failure, and the next foreground event retries.
+      refresh().catch(() => {});
+    }
+    refreshSilently();
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        refreshSilently();
+      }
+    });
+    return () => subscription.remove();
+  }, [refresh]);
+}
