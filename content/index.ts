@@ -1,0 +1,4 @@
+export {badges} from './badges';
+export {exercises} from './exercises';
+export {programs} from './programs';
+export {routines} from './routines';

@@ -1,0 +1,111 @@
+import type {Routine} from '../../src/models/program';
+
+export const bodyweightRoutines: Routine[] = [
+  {
+    id: 'first_steps',
+    name: 'First Steps',
+    description:
+      'Your first full-body workout, with nothing but a floor and a counter. Stop each set with two reps to spare.',
+    goals: ['strength', 'weight_loss', 'muscle'],
+    experience: 'beginner',
+    coverExerciseId: 'bodyweight_squat',
+    tasks: [
+      {exerciseId: 'warm_up_jog', sets: 1, seconds: 180},
+      {exerciseId: 'bodyweight_squat', sets: 2, reps: 10, restSeconds: 60},
+      {exerciseId: 'incline_push_up', sets: 2, reps: 8, restSeconds: 60},
+      {exerciseId: 'glute_bridge', sets: 2, reps: 12, restSeconds: 45},
+      {exerciseId: 'prone_pulldown', sets: 2, reps: 10, restSeconds: 45},
+      {exerciseId: 'plank', sets: 2, seconds: 20, restSeconds: 45},
+      {exerciseId: 'childs_pose', sets: 1, seconds: 45},
+    ],
+  },
+  {
+    id: 'bodyweight_full_body',
+    name: 'Bodyweight Full Body',
+    description:
+      'Legs, push, pull and core in a living room. Repeat it three times a week, with a day off in between.',
+    goals: ['strength', 'muscle'],
+    experience: 'beginner',
+    coverExerciseId: 'push_up',
+    tasks: [
+      {exerciseId: 'warm_up_jog', sets: 1, seconds: 300},
+      {exerciseId: 'bodyweight_squat', sets: 3, reps: 15, restSeconds: 60},
+      {exerciseId: 'push_up', sets: 3, reps: 8, restSeconds: 75},
+      {exerciseId: 'split_squat', sets: 3, reps: 8, restSeconds: 60},
+      {exerciseId: 'prone_pulldown', sets: 3, reps: 12, restSeconds: 45},
+      {exerciseId: 'glute_bridge', sets: 3, reps: 15, restSeconds: 45},
+      {exerciseId: 'plank', sets: 3, seconds: 30, restSeconds: 45},
+    ],
+  },
+  {
+    id: 'calisthenics_upper',
+    name: 'Calisthenics Upper Body',
+    description:
+      'For anyone who can do five pull-ups. Vertical and horizontal pulling, each followed by a matching push.',
+    goals: ['strength', 'muscle'],
+    experience: 'intermediate',
+    coverExerciseId: 'pull_up',
+    tasks: [
+      {exerciseId: 'jumping_jack', sets: 1, seconds: 90},
+      {exerciseId: 'arm_circles', sets: 1, seconds: 30},
+      {exerciseId: 'inchworm', sets: 1, reps: 5},
+      {exerciseId: 'pull_up', sets: 4, reps: 5, restSeconds: 120},
+      {exerciseId: 'pike_push_up', sets: 3, reps: 8, restSeconds: 90},
+      {exerciseId: 'inverted_row', sets: 3, reps: 10, restSeconds: 90},
+      {exerciseId: 'push_up', sets: 3, reps: 15, restSeconds: 90},
+      {exerciseId: 'sphinx_push_up', sets: 2, reps: 8, restSeconds: 60},
+      {exerciseId: 'hollow_hold', sets: 3, seconds: 25, restSeconds: 45},
+    ],
+  },
+  {
+    id: 'home_legs_and_glutes',
+    name: 'Home Legs and Glutes',
+    description: 'One leg at a time makes body weight heavy enough. Lower slowly on every rep.',
+    goals: ['strength', 'muscle'],
+    experience: 'intermediate',
+    coverExerciseId: 'single_leg_glute_bridge',
+    tasks: [
+      {exerciseId: 'warm_up_jog', sets: 1, seconds: 180},
+      {exerciseId: 'leg_swings', sets: 1, reps: 12},
+      {exerciseId: 'split_squat', sets: 3, reps: 12, restSeconds: 60},
+      {exerciseId: 'single_leg_deadlift', sets: 3, reps: 8, restSeconds: 45},
+      {exerciseId: 'single_leg_glute_bridge', sets: 3, reps: 10, restSeconds: 45},
+      {exerciseId: 'sliding_leg_curl', sets: 2, reps: 8, restSeconds: 60},
+      {exerciseId: 'side_lying_leg_raise', sets: 2, reps: 15, restSeconds: 30},
+      {exerciseId: 'standing_calf_raise', sets: 2, reps: 20, restSeconds: 30},
+    ],
+  },
+  {
+    id: 'core_basics',
+    name: 'Core Basics',
+    description:
+      'Four steady exercises that teach your trunk to hold still while your arms and legs move.',
+    goals: ['strength', 'mobility'],
+    experience: 'beginner',
+    coverExerciseId: 'dead_bug',
+    tasks: [
+      {exerciseId: 'cat_cow', sets: 1, seconds: 45},
+      {exerciseId: 'dead_bug', sets: 2, reps: 8, restSeconds: 30},
+      {exerciseId: 'bird_dog', sets: 2, reps: 8, restSeconds: 30},
+      {exerciseId: 'plank', sets: 2, seconds: 25, restSeconds: 30},
+      {exerciseId: 'side_plank', sets: 2, seconds: 20, restSeconds: 30},
+    ],
+  },
+  {
+    id: 'core_challenge',
+    name: 'Core Challenge',
+    description:
+      'Harder holds and raises for the end of a workout, once a minute’s plank feels easy.',
+    goals: ['strength', 'muscle'],
+    experience: 'intermediate',
+    coverExerciseId: 'hollow_hold',
+    tasks: [
+      {exerciseId: 'inchworm', sets: 1, reps: 4},
+      {exerciseId: 'hollow_hold', sets: 3, seconds: 25, restSeconds: 40},
+      {exerciseId: 'lying_leg_raise', sets: 3, reps: 12, restSeconds: 40},
+      {exerciseId: 'bicycle_crunch', sets: 3, reps: 12, restSeconds: 30},
+      {exerciseId: 'side_plank', sets: 2, seconds: 40, restSeconds: 30},
+      {exerciseId: 'superman', sets: 2, reps: 12, restSeconds: 30},
+    ],
+  },
+];
