@@ -1,0 +1,45 @@
+import type {ReactElement, ReactNode} from 'react';
+import {Pressable, View} from 'react-native';
+import {Text} from './Text';
+
+interface RadioRowProps {
+  title: string;
+  subtitle?: string;
+  /** Shown after the title. */
+  tag?: ReactNode;
+  /** Shown at the end of the row, such as a price. */
+  value?: string;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function RadioRow({
+  title,
+  subtitle,
+  tag,
+  value,
+  isSelected,
+  onPress,
+}: RadioRowProps): ReactElement {
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      className={`min-h-[58px] flex-row items-center gap-2.5 rounded-row border-2 px-3 py-1.5 active:opacity-70 ${isSelected ? 'border-accent bg-accent-tint' : 'border-surface-inset bg-surface-inset'}`}>
+      <View
+        className={`h-6 w-6 rounded-full ${isSelected ? 'border-[7px] border-accent bg-surface' : 'border-2 border-control-border'}`}
+      />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Text variant="rowTitle" className="shrink">
+            {title}
+          </Text>
+          {tag}
+        </View>
+        {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
+      </View>
+      {value !== undefined && <Text variant="rowTitle">{value}</Text>}
+    </Pressable>
+  );
+}

@@ -1,0 +1,70 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useScrollToTop} from '@react-navigation/native';
+import {useContext, useRef, type ReactElement, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {ScreenFrame} from './ScreenFrame';
+import {Text} from './Text';
+
+const CARD_GAP = 10;
+
+/** Returns the bottom padding that keeps content clear of the tab bar and the docked bars. */
+export function useTabBarClearance(): number {
+  return (useContext(BottomTabBarHeightContext) ?? 0) + CARD_GAP;
+}
+
+interface TabScreenProps {
+  title: string;
+  subtitle?: string;
+  /** Shown at the end of the title line. */
+  actions?: ReactNode;
+  /** Pinned below the title, such as a segmented control. */
+  header?: ReactNode;
+  /** If false, `children` fill the screen and apply `useTabBarClearance()` themselves. */
+  isScrollable?: boolean;
+  children?: ReactNode;
+}
+
+export function TabScreen({
+  title,
+  subtitle,
+  actions,
+  header,
+  isScrollable = true,
+  children,
+}: TabScreenProps): ReactElement {
+  const clearance = useTabBarClearance();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+  return (
+    <ScreenFrame background="gradient">
+      <View className="mb-2 min-h-[52px] flex-row items-center gap-2 pl-6 pr-3.5">
+        <View className="flex-1">
+          <Text variant="title" role="heading" maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="secondary" color="textPrimary" maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {actions}
+      </View>
+      {header ? <View className="px-2.5 pb-2.5">{header}</View> : null}
+      <View className="mx-2.5 flex-1 overflow-hidden rounded-t-card">
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}>
+            <View className="gap-2.5" style={{paddingBottom: clearance}}>
+              {children}
+            </View>
+          </ScrollView>
+        ) : (
+          <View className="flex-1 gap-2.5">{children}</View>
+        )}
+      </View>
+    </ScreenFrame>
+  );
+}

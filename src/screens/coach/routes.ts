@@ -1,0 +1,5 @@
+import type {ScreenLoader, StackRoute} from '../../navigation/types';
+
+export const getCoachTab: ScreenLoader = () => require('./CoachScreen').CoachScreen;
+
+export const coachRoutes: StackRoute[] = [];

@@ -1,0 +1,3 @@
+import type {StackRoute} from '../../navigation/types';
+
+export const exercisesRoutes: StackRoute[] = [];

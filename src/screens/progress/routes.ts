@@ -1,0 +1,5 @@
+import type {ScreenLoader, StackRoute} from '../../navigation/types';
+
+export const getProgressTab: ScreenLoader = () => require('./ProgressScreen').ProgressScreen;
+
+export const progressRoutes: StackRoute[] = [];
