@@ -7,13 +7,15 @@ export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
 export const SEXES = ['f', 'm', 'other', 'unset'] as const;
+export const MAX_DISPLAY_NAME_LENGTH = 40;
+export const MAX_BAR_WEIGHT_KG = 50;
 export const MIN_SESSION_MINUTES = 10;
 export const MAX_SESSION_MINUTES = 180;
 export const DEFAULT_REST_SECONDS = 90;
 
 /** `id` is the Firebase uid. */
 export const profileSchema = syncedRecordSchema.extend({
-  displayName: z.string().min(1).max(40).optional(),
+  displayName: z.string().min(1).max(MAX_DISPLAY_NAME_LENGTH).optional(),
   birthYear: z.number().int().min(1900).max(2200),
   sex: z.enum(SEXES),
   experience: z.enum(EXPERIENCE_LEVELS),
@@ -26,7 +28,7 @@ export const profileSchema = syncedRecordSchema.extend({
   /** Rest between sets where the workout task states none; 0 turns the timer off. */
   restSeconds: z.number().int().min(0).max(MAX_REST_SECONDS),
   /** Absent for the standard bar: 20 kg, or 45 lb in imperial. */
-  barWeightKg: z.number().min(0).max(50).optional(),
+  barWeightKg: z.number().min(0).max(MAX_BAR_WEIGHT_KG).optional(),
   createdAt: epochMsSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;
