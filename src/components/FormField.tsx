@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 import {NumberField, TextField, type TextFieldProps} from './TextField';
 
-interface FormFieldProps<TValues extends FieldValues, TOutput> extends TextFieldProps {
+export interface FormFieldProps<TValues extends FieldValues, TOutput> extends TextFieldProps {
   control: Control<TValues, unknown, TOutput>;
   name: FieldPathByValue<TValues, string>;
   kind?: 'text' | 'integer' | 'decimal';

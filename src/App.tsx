@@ -1,0 +1,27 @@
+import type {ReactElement} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
+import {CrashNotice} from './components/CrashNotice';
+import {ToastHost} from './components/ToastHost';
+import {AppProviders} from './contexts/AppProviders';
+import {SessionProvider} from './contexts/SessionProvider';
+import type {AppServices} from './lib/services';
+import type {NavigationRef} from './navigation/NavigationRoot';
+import {SessionRouter} from './navigation/SessionRouter';
+
+interface AppProps {
+  services: AppServices;
+  navigationRef?: NavigationRef;
+}
+
+export function App({services, navigationRef}: AppProps): ReactElement {
+  return (
+    <AppProviders services={services}>
+      <ErrorBoundary FallbackComponent={CrashNotice}>
+        <SessionProvider>
+          <SessionRouter navigationRef={navigationRef} />
+        </SessionProvider>
+      </ErrorBoundary>
+      <ToastHost />
+    </AppProviders>
+  );
+}
