@@ -5,12 +5,13 @@ import type {Clock} from '../lib/clock';
 import type {Enqueue} from '../lib/serialQueue';
 import type {KeyValueStorage} from '../lib/storage';
 import {dateSchema} from '../models/common';
+import type {DailyTask} from '../models/dailyTask';
 import {forEachChunk} from './chunks';
 import {getWeekPartitionId} from './partitions';
 import {PARTITION_CHUNK_SIZE, type PartitionStorage} from './partitionStorage';
 import {getUserKey} from './storageKeys';
 import {readStoredValue} from './storedValue';
-import {getLiveTasks, listStoredWeeks} from './weekTasks';
+import {listStoredWeeks} from './weekTasks';
 
 const RECENT_DAY_COUNT = 28;
 
@@ -92,7 +93,7 @@ export async function openSummaryCache(
     await forEachChunk(partitionIds, PARTITION_CHUNK_SIZE, async chunk => {
       if (draft === ownDraft) {
         const weeks = [...(await partitions.read(chunk)).values()];
-        const tasks = weeks.flatMap(week => (week ? getLiveTasks(week) : []));
+        const tasks = weeks.flatMap(week => (week?.records ?? []) as readonly DailyTask[]);
         ownDraft.summary = addTasksToSummary(ownDraft.summary, tasks);
       }
     });

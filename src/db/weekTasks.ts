@@ -18,7 +18,7 @@ function compareTasks(first: DailyTask, second: DailyTask): number {
 }
 
 /** Returns the non-deleted tasks of a week's partition, by date and then position. */
-export function getLiveTasks(partition: Partition): DailyTask[] {
+function getLiveTasks(partition: Partition): DailyTask[] {
   return (partition.records as readonly DailyTask[])
     .filter(task => !task.deleted)
     .sort(compareTasks);
