@@ -2,6 +2,7 @@
 
 const EMULATOR_DIRECTORIES = ['rules', 'functions', 'sync'].map(name => `<rootDir>/test/${name}/`);
 const BROWSER_DIRECTORY = '<rootDir>/test/browser/';
+const DISABLE_KEEP_ALIVE = '<rootDir>/test/support/jest/disableKeepAlive.js';
 const NATIVE_TEST_SUFFIX = '\\.native\\.test\\.ts$';
 
 /** Name prefixes of the packages that ship ES modules, JSX or Flow. */
@@ -63,7 +64,7 @@ function createPhoneProject(platform) {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/support/jest/nativeModules.js',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/jest/phoneSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/jest/phoneSetup.js', DISABLE_KEEP_ALIVE],
   };
 }
 
@@ -89,8 +90,13 @@ module.exports = {
       ...nodeOptions,
       displayName: 'emulator',
       testMatch: EMULATOR_DIRECTORIES.map(directory => `${directory}**/*.test.ts`),
-      setupFiles: ['<rootDir>/test/support/jest/emulatorVariables.ts'],
+      setupFiles: ['<rootDir>/test/support/jest/emulatorVariables.ts', DISABLE_KEEP_ALIVE],
     },
-    {...nodeOptions, displayName: 'browser', testMatch: [`${BROWSER_DIRECTORY}**/*.test.ts`]},
+    {
+      ...nodeOptions,
+      displayName: 'browser',
+      testMatch: [`${BROWSER_DIRECTORY}**/*.test.ts`],
+      setupFiles: [DISABLE_KEEP_ALIVE],
+    },
   ],
 };

@@ -3,14 +3,16 @@ import firebaseConfig from '../firebase.dev.json';
 /** The `demo-` prefix makes the Firebase CLI refuse to contact a real project. */
 export const EMULATOR_PROJECT_ID = 'demo-tickset';
 
+export const EMULATOR_SETTINGS = {projectId: EMULATOR_PROJECT_ID, apiKey: 'demo-api-key'};
+
 export const LOOPBACK_HOST = '127.0.0.1';
 
-/**
- * Added to every port. `npm test` sets it, so that it can run beside `npm run dev`. Expo inlines
- * `EXPO_PUBLIC_` variables into the preview bundle.
- */
+export const METRO_PORT = 8081;
+const MEDIA_PORT = 9105;
+
+/** Returns the number added to every port. `npm test` sets it to run beside `npm run dev`. */
 export function getPortOffset(): number {
-  return Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0);
+  return Number(process.env.TICKSET_PORT_OFFSET ?? 0);
 }
 
 export interface ServicePorts {
@@ -28,8 +30,8 @@ export function getServicePorts(portOffset: number = getPortOffset()): ServicePo
     auth: auth.port + portOffset,
     firestore: firestore.port + portOffset,
     functions: functions.port + portOffset,
-    media: 9105 + portOffset,
-    preview: 8081 + portOffset,
+    media: MEDIA_PORT + portOffset,
+    preview: METRO_PORT + portOffset,
   };
 }
 
@@ -44,4 +46,8 @@ export function getEmulatorVariables(
     // Without this, google-auth-library probes for a Compute Engine metadata server.
     METADATA_SERVER_DETECTION: 'none',
   };
+}
+
+export function listEmulatorOrigins({auth, firestore, functions}: ServicePorts): string[] {
+  return [auth, firestore, functions].map(port => `http://${LOOPBACK_HOST}:${port}`);
 }

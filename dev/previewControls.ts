@@ -1,0 +1,16 @@
+import type {NavigationContainerRefWithCurrent} from '@react-navigation/native';
+import type {RootStackParamList} from '../src/navigation/types';
+import type {PreviewServices} from './previewServices';
+
+/** What the browser tests operate through `page.evaluate`. */
+export interface PreviewControls {
+  services: PreviewServices;
+  navigationRef: NavigationContainerRefWithCurrent<RootStackParamList>;
+  signIn(email: string, password: string): Promise<void>;
+}
+
+declare global {
+  interface Window {
+    tickset: PreviewControls;
+  }
+}

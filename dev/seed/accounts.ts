@@ -1,0 +1,89 @@
+import {getApps, initializeApp} from 'firebase/app';
+import {
+  connectFirestoreEmulator,
+  doc,
+  getFirestore,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+  writeBatch,
+  type Firestore,
+} from 'firebase/firestore/lite';
+import type {RecordChanges} from '../../src/models/collections';
+import {EMULATOR_SETTINGS, getServicePorts, LOOPBACK_HOST} from '../emulators';
+import {createUniqueEmail, TEST_PASSWORD} from '../testLogins';
+
+const OWNER_APP_NAME = 'emulator-owner';
+const BATCH_SIZE = 500;
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+export interface Account {
+  uid: string;
+  email: string;
+  password: string;
+}
+
+export class AccountExistsError extends Error {}
+
+/** Returns a client that the emulator exempts from the rules. It runs in every Jest project. */
+export function getOwnerFirestore(): Firestore {
+  const existingApp = getApps().find(app => app.name === OWNER_APP_NAME);
+  if (existingApp) {
+    return getFirestore(existingApp);
+  }
+  const firestore = getFirestore(initializeApp(EMULATOR_SETTINGS, OWNER_APP_NAME));
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, getServicePorts().firestore, {
+    mockUserToken: 'owner',
+  });
+  return firestore;
+}
+
+/** Creates a user in the Auth emulator without signing any client in. */
+export async function createAccount(email: string = createUniqueEmail()): Promise<Account> {
+  const origin = `http://${LOOPBACK_HOST}:${getServicePorts().auth}`;
+  const response = await fetch(
+    `${origin}/identitytoolkit.googleapis.com/v1/accounts:signUp?key=${EMULATOR_SETTINGS.apiKey}`,
+    {
+      method: 'POST',
+      headers: {'Content-Type': 'application/json'},
+      body: JSON.stringify({email, password: TEST_PASSWORD}),
+    },
+  );
+  const {localId, error} = await response.json();
+  if (error?.message === 'EMAIL_EXISTS') {
+    throw new AccountExistsError(`An account with email ${email} exists`);
+  }
+  if (!response.ok) {
+    throw new Error(`Sign-up of ${email} failed with status ${response.status}: ${error?.message}`);
+  }
+  return {uid: localId, email, password: TEST_PASSWORD};
+}
+
+/** Writes records to the server as if another device had synced them. */
+export async function writeServerRecords(uid: string, changes: RecordChanges): Promise<void> {
+  const firestore = getOwnerFirestore();
+  const syncFields = {updatedAt: Date.now(), syncedAt: serverTimestamp()};
+  const writes = Object.entries(changes).flatMap(([name, records]) =>
+    records.map(record => ({
+      path: name === 'profiles' ? `users/${uid}` : `users/${uid}/${name}/${record.id}`,
+      // The JSON round trip drops undefined fields, which Firestore refuses.
+      data: {deleted: false, ...JSON.parse(JSON.stringify(record)), ...syncFields},
+    })),
+  );
+  for (let startIndex = 0; startIndex < writes.length; startIndex += BATCH_SIZE) {
+    const batch = writeBatch(firestore);
+    for (const {path, data} of writes.slice(startIndex, startIndex + BATCH_SIZE)) {
+      batch.set(doc(firestore, path), data);
+    }
+    await batch.commit();
+  }
+}
+
+/** Gives the user an annual PRO entitlement that no store purchase backs. */
+export async function grantPro(uid: string): Promise<void> {
+  await setDoc(doc(getOwnerFirestore(), 'entitlements', uid), {
+    pro: true,
+    plan: 'annual',
+    expiresAt: Timestamp.fromMillis(Date.now() + YEAR_MS),
+  });
+}
