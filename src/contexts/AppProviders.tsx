@@ -6,6 +6,7 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import {createI18n} from '../i18n/createI18n';
 import type {AppServices} from '../lib/services';
 import {ServicesContext} from './ServicesContext';
+import {StoredValuesProvider} from './StoredValuesProvider';
 import {ThemeProvider} from './ThemeProvider';
 
 /** The providers that do not depend on a user. */
@@ -22,7 +23,9 @@ export function AppProviders({
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <I18nextProvider i18n={i18n}>
-            <ThemeProvider>{children}</ThemeProvider>
+            <StoredValuesProvider>
+              <ThemeProvider>{children}</ThemeProvider>
+            </StoredValuesProvider>
           </I18nextProvider>
         </ServicesContext>
       </SafeAreaProvider>

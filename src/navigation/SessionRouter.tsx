@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {QueryProvider} from '../contexts/QueryProvider';
 import {useSession} from '../hooks/useSession';
+import {useAccountDeletedToast} from '../hooks/useSessionToasts';
 import {LaunchScreen} from '../screens/onboarding/LaunchScreen';
 import {NavigationRoot, type NavigationRef} from './NavigationRoot';
 import {SignedInApp} from './SignedInApp';
@@ -28,6 +29,7 @@ function renderFlow(status: 'signedOut' | 'downloading' | 'needsProfile' | 'read
 /** Shows the part of the app that the session's status calls for. */
 export function SessionRouter({navigationRef}: {navigationRef?: NavigationRef}): ReactElement {
   const {status, user, retry} = useSession();
+  useAccountDeletedToast();
   if (status === 'loading' || status === 'failed') {
     return <LaunchScreen onRetry={status === 'failed' ? retry : undefined} />;
   }

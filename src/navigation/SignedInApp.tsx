@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
 import {DockContext} from '../components/Dock';
 import {SheetHost} from '../components/SheetHost';
+import {useRefusalToast} from '../hooks/useSessionToasts';
 import {RootNavigator} from './RootNavigator';
 
 /** Runs the hooks that work in the background on every screen. */
 function BackgroundEffects(): null {
+  useRefusalToast();
   return null;
 }
 

@@ -21,12 +21,11 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore/lite';
 import {getFirebaseErrorCode} from '../api/auth';
+import {withTimeout} from '../api/withTimeout';
 import type {FirebaseClients} from '../lib/services';
 import {collectionSchemas, type AnyRecord, type CollectionName} from '../models/collections';
 import {RemoteError, type RemoteState, type RemoteStore} from './remoteStore';
 
-/** Firestore Lite has no timeout of its own. */
-const REQUEST_TIMEOUT_MS = 20_000;
 const PAGE_SIZE = 200;
 const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
 /** The Auth SDK signs out by itself after some of these, and keeps a dead token after others. */
@@ -59,21 +58,14 @@ export function createFirestoreRemote(
   }
 
   async function sendRequest<T>(startRequest: () => Promise<T>): Promise<T> {
-    let timerId: ReturnType<typeof setTimeout> | undefined;
-    const timeout = new Promise<never>((_, reject) => {
-      const message = `No response within ${REQUEST_TIMEOUT_MS} ms`;
-      timerId = setTimeout(() => reject(new Error(message)), REQUEST_TIMEOUT_MS);
-    });
     try {
-      return await Promise.race([startRequest(), timeout]);
+      return await withTimeout(startRequest());
     } catch (error) {
       const code = getFirebaseErrorCode(error);
       if (DEAD_TOKEN_CODES.includes(code) && auth.currentUser?.uid === uid) {
         await signOut(auth);
       }
       throw new RemoteError(REFUSAL_CODES.includes(code), error);
-    } finally {
-      clearTimeout(timerId);
     }
   }
 

@@ -61,6 +61,9 @@ async function downloadHistory(
   state: RemoteState | undefined,
 ): Promise<void> {
   const taskCount = await context.remote.countTasks();
+  if (taskCount > 0) {
+    context.onProgress(0);
+  }
   let downloadedCount = 0;
   await pullCollection(context, 'dailyTasks', state, recordCount => {
     downloadedCount += recordCount;
@@ -95,7 +98,6 @@ export async function pullChanges(context: PullContext): Promise<void> {
   if (hasPulled(cursors, 'dailyTasks')) {
     await pullCollection(context, 'dailyTasks', state);
   } else {
-    context.onProgress(0);
     await downloadHistory(context, state);
   }
 }

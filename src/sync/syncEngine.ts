@@ -22,6 +22,8 @@ export type SyncState =
 export interface SyncStatus {
   state: SyncState;
   pendingCount: number;
+  /** Set while refused records are queued, even if `state` reports something more urgent. */
+  refusal: Refusal | undefined;
   /** The start of the last complete pull since launch, by the device's clock. */
   lastPulledAt: number | null;
   /** From 0 to 1 while a new device downloads its history. */
@@ -56,16 +58,16 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
   const enqueue = createSerialQueue();
   const queuedRuns = new Map<SyncScope, Promise<void>>();
   let failure: 'failed' | 'storageFailed' | undefined;
-  let refusal: Refusal | undefined;
   const status = createObservable<SyncStatus>({
     state: 'syncing',
     pendingCount: 0,
+    refusal: undefined,
     lastPulledAt: null,
     downloadProgress: null,
     hasRecentData: hasPulled(cursors, 'profiles'),
   });
 
-  function getState({pendingCount, lastPulledAt}: SyncStatus): SyncState {
+  function getState({pendingCount, refusal, lastPulledAt}: SyncStatus): SyncState {
     if (signIn.getSnapshot() === 'expired') {
       return 'signInExpired';
     }
@@ -107,7 +109,8 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     if (scope === 'full') {
       pusher.forgetRefusals();
     }
-    refusal = await pusher.push();
+    const refusal = await pusher.push();
+    updateStatus({refusal, pendingCount: await store.sync.countPending()});
     await restoreCorruptPartitions(store, remote);
     // Only a pull can clear a failure, because a push of nothing makes no request.
     if (scope !== 'push' || failure) {

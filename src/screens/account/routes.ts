@@ -1,3 +1,5 @@
 import type {StackRoute} from '../../navigation/types';
 
-export const accountRoutes: StackRoute[] = [];
+export const accountRoutes: StackRoute[] = [
+  {name: 'Account', getComponent: () => require('./AccountScreen').AccountScreen},
+];

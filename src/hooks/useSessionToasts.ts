@@ -1,0 +1,29 @@
+import {useEffect, useSyncExternalStore} from 'react';
+import {useTranslation} from 'react-i18next';
+import {SyncContext} from '../contexts/SessionContext';
+import {useRequiredContext} from '../contexts/useRequiredContext';
+import {showToast} from '../lib/toast';
+import {useSession} from './useSession';
+
+/** Shows one toast when the server starts refusing records, however often they are retried. */
+export function useRefusalToast(): void {
+  const {t} = useTranslation('account');
+  const engine = useRequiredContext(SyncContext);
+  const refusal = useSyncExternalStore(engine.subscribe, () => engine.getSnapshot().refusal);
+  useEffect(() => {
+    if (refusal) {
+      showToast({tone: 'error', message: t(`sync.messages.${refusal}`)});
+    }
+  }, [refusal, t]);
+}
+
+/** Says why the app has signed out, also when another device deleted the account. */
+export function useAccountDeletedToast(): void {
+  const {t} = useTranslation('account');
+  const {endReason} = useSession();
+  useEffect(() => {
+    if (endReason === 'accountDeleted') {
+      showToast({tone: 'info', message: t('deleteAccount.done')});
+    }
+  }, [endReason, t]);
+}
