@@ -1,6 +1,7 @@
 // One import per icon: the package's barrel would add about 2 MB to the bundle.
 export type {LucideIcon as IconComponent} from 'lucide-react-native';
 export {default as Activity} from 'lucide-react-native/icons/activity';
+export {default as Apple} from 'lucide-react-native/icons/apple';
 export {default as Archive} from 'lucide-react-native/icons/archive';
 export {default as ArchiveRestore} from 'lucide-react-native/icons/archive-restore';
 export {default as ArrowDown} from 'lucide-react-native/icons/arrow-down';
@@ -39,6 +40,7 @@ export {default as Headphones} from 'lucide-react-native/icons/headphones';
 export {default as HeartPulse} from 'lucide-react-native/icons/heart-pulse';
 export {default as Info} from 'lucide-react-native/icons/info';
 export {default as KeyRound} from 'lucide-react-native/icons/key-round';
+export {default as Leaf} from 'lucide-react-native/icons/leaf';
 export {default as Link} from 'lucide-react-native/icons/link';
 export {default as ListChecks} from 'lucide-react-native/icons/list-checks';
 export {default as Lock} from 'lucide-react-native/icons/lock';

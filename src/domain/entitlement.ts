@@ -1,6 +1,8 @@
 import type {Entitlement} from '../models/entitlement';
 
 export const VERIFICATION_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const MIN_REFRESH_DELAY_MS = 60 * 1000;
+const MAX_REFRESH_DELAY_MS = 60 * 60 * 1000;
 
 /** Returns whether `entitlement` grants PRO at `nowMs`, however long ago it was verified. */
 export function isEntitlementActive(entitlement: Entitlement, nowMs: number): boolean {
@@ -17,4 +19,13 @@ export function isVerificationDue(entitlement: Entitlement, nowMs: number): bool
   const {verifiedAt} = entitlement;
   const isStale = verifiedAt !== undefined && nowMs - verifiedAt >= VERIFICATION_INTERVAL_MS;
   return isStale || isRenewalUnconfirmed(entitlement, nowMs);
+}
+
+/** Returns how long an open app waits before it reads the entitlement again. */
+export function getRefreshDelayMs(entitlement: Entitlement | undefined, nowMs: number): number {
+  if (!entitlement) {
+    return MIN_REFRESH_DELAY_MS;
+  }
+  const remainingMs = (entitlement.expiresAt ?? Infinity) - nowMs;
+  return remainingMs > 0 ? Math.min(remainingMs, MAX_REFRESH_DELAY_MS) : MIN_REFRESH_DELAY_MS;
 }

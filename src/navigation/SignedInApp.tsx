@@ -2,25 +2,35 @@ import type {ReactElement} from 'react';
 import {DockContext} from '../components/Dock';
 import {SheetHost} from '../components/SheetHost';
 import {useRefusalToast} from '../hooks/useSessionToasts';
+import {useEntitlementRefresh} from '../hooks/entitlement/useEntitlementRefresh';
+import {AudioPlayerProvider} from '../hooks/learn/AudioPlayerProvider';
+import {MiniPlayer} from '../screens/learn/components/MiniPlayer';
 import {RootNavigator} from './RootNavigator';
 
 /** Runs the hooks that work in the background on every screen. */
 function BackgroundEffects(): null {
   useRefusalToast();
+  useEntitlementRefresh();
   return null;
 }
 
 /** The bars above the tab bar or footer. Each renders null while it has nothing to show. */
-const DOCKED_BARS = <></>;
+const DOCKED_BARS = (
+  <>
+    <MiniPlayer />
+  </>
+);
 
 /** The app of a user who has a profile: its providers, background effects and screens. */
 export function SignedInApp(): ReactElement {
   return (
     <DockContext value={DOCKED_BARS}>
       <BackgroundEffects />
-      <SheetHost>
-        <RootNavigator />
-      </SheetHost>
+      <AudioPlayerProvider>
+        <SheetHost>
+          <RootNavigator />
+        </SheetHost>
+      </AudioPlayerProvider>
     </DockContext>
   );
 }

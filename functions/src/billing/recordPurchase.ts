@@ -1,3 +1,4 @@
+import {logger} from 'firebase-functions/v2';
 import {isEntitlementActive} from '../../../src/domain/entitlement';
 import type {PurchaseReference, PurchaseStatus, StoreId} from '../../../src/models/entitlement';
 import {createCallableError} from '../callable/callableError';
@@ -40,7 +41,8 @@ export async function recordPurchase(
     subscription,
   );
   await Promise.all([...affectedUids].map(uid => writeEntitlement(dependencies, uid)));
-  await subscription.acknowledge?.();
+  // The purchase is already granted, and the next verification acknowledges it if this fails.
+  await subscription.acknowledge?.().catch(error => logger.error('acknowledgement failed', error));
 
   if (binding.isReplaced || !isEntitlementActive(binding.entitlement, dependencies.getNow())) {
     return 'inactive';
