@@ -1,3 +1,4 @@
+export {createArticles} from './articles';
 export {badges} from './badges';
 export {exercises} from './exercises';
 export {programs} from './programs';

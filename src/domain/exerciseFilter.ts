@@ -54,6 +54,10 @@ export function getExerciseFocus({category, muscles}: Exercise): ExerciseFocus |
   return FOCUS_BY_CATEGORY[category] ?? (mainMuscle && FOCUS_BY_MUSCLE[mainMuscle]);
 }
 
+export function isFilterActive(filter: ExerciseFilter): boolean {
+  return Object.values(filter).some(value => value !== undefined);
+}
+
 export function matchesFilter(exercise: Exercise, filter: ExerciseFilter): boolean {
   const {focus, equipment, ownedEquipment} = filter;
   return (

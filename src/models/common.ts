@@ -1,7 +1,8 @@
 import {z} from 'zod/v3';
 
 export const idSchema = z.string().min(1).max(128);
-export const nameSchema = z.string().min(1).max(120);
+export const MAX_NAME_LENGTH = 120;
+export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 /** A local calendar date as `YYYY-MM-DD`. */
 export const dateSchema = z.string().date();
 /** 0 is Sunday. */

@@ -81,6 +81,8 @@ export type Experience = (typeof EXPERIENCE_LEVELS)[number];
 export const METRICS = ['reps', 'time', 'distance'] as const;
 export type Metric = (typeof METRICS)[number];
 
+export const MAX_INSTRUCTIONS_LENGTH = 2000;
+
 const exerciseBaseSchema = z.object({
   id: idSchema,
   name: nameSchema,
@@ -91,7 +93,7 @@ const exerciseBaseSchema = z.object({
   muscles: muscleListSchema,
   movementPattern: z.enum(MOVEMENT_PATTERNS),
   /** One step per line. */
-  instructions: z.string().max(2000),
+  instructions: z.string().max(MAX_INSTRUCTIONS_LENGTH),
   metric: z.enum(METRICS),
   /** True for a lift with an external load; false for bodyweight, band and cardio exercises. */
   needsWeight: z.boolean(),

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {DockContext} from '../components/Dock';
 import {SheetHost} from '../components/SheetHost';
+import {CatalogProvider} from '../hooks/catalog/CatalogProvider';
 import {useRefusalToast} from '../hooks/useSessionToasts';
 import {useEntitlementRefresh} from '../hooks/entitlement/useEntitlementRefresh';
 import {AudioPlayerProvider} from '../hooks/learn/AudioPlayerProvider';
@@ -24,13 +25,15 @@ const DOCKED_BARS = (
 /** The app of a user who has a profile: its providers, background effects and screens. */
 export function SignedInApp(): ReactElement {
   return (
-    <DockContext value={DOCKED_BARS}>
-      <BackgroundEffects />
-      <AudioPlayerProvider>
-        <SheetHost>
-          <RootNavigator />
-        </SheetHost>
-      </AudioPlayerProvider>
-    </DockContext>
+    <CatalogProvider>
+      <DockContext value={DOCKED_BARS}>
+        <BackgroundEffects />
+        <AudioPlayerProvider>
+          <SheetHost>
+            <RootNavigator />
+          </SheetHost>
+        </AudioPlayerProvider>
+      </DockContext>
+    </CatalogProvider>
   );
 }

@@ -21,6 +21,8 @@ const NEUTRAL_COLORS = {
     danger: '#C2261F',
     dangerTint: '#FCE6E4',
     streak: '#E56A00',
+    muscle: '#FF7654',
+    figure: '#C3CEDB',
     scrim: '#000000',
   },
   dark: {
@@ -39,6 +41,8 @@ const NEUTRAL_COLORS = {
     danger: '#FF9A92',
     dangerTint: '#3D2220',
     streak: '#FF8A1F',
+    muscle: '#FF7654',
+    figure: '#4A5566',
     scrim: '#000000',
   },
 };

@@ -7,6 +7,7 @@ import {
   type CatalogItems,
   type CatalogName,
 } from '../../api/catalog';
+import {PERSISTED_QUERY_OPTIONS} from '../../lib/react-query/queryClient';
 import type {AppServices} from '../../lib/services';
 import type {ProgramPlan} from '../../models/program';
 import {catalogKeys} from './catalogKeys';
@@ -27,8 +28,7 @@ export function getCatalogQuery<N extends CatalogName>(
       }),
     // An empty collection has not been published yet, so it is checked at every opportunity.
     staleTime: query => (query.state.data?.documentCount ? CATALOG_CHECK_INTERVAL_MS : 0),
-    gcTime: Infinity,
-    meta: {isPersisted: true},
+    ...PERSISTED_QUERY_OPTIONS,
   };
 }
 
@@ -40,7 +40,6 @@ export function getProgramPlanQuery(
     queryKey: catalogKeys.programPlan(programId),
     queryFn: () => fetchProgramPlan(firebase.firestore, programId),
     staleTime: MAX_CATALOG_AGE_MS,
-    gcTime: Infinity,
-    meta: {isPersisted: true},
+    ...PERSISTED_QUERY_OPTIONS,
   };
 }
