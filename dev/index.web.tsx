@@ -8,6 +8,7 @@ import {getServicePorts, listEmulatorOrigins, METRO_PORT} from './emulators';
 import {DevPanel} from './panel/DevPanel';
 import {PreviewPermissions} from './panel/PreviewPermissions';
 import {createPreviewServices} from './previewServices';
+import {isFirstDownloadDone} from './seed/firstDownload';
 import {blockRequestsWhileOffline} from './standIns/connectivity';
 
 // `?panel=hidden` hides the panel, and `?today=2027-01-11` fixes the date.
@@ -21,6 +22,7 @@ blockRequestsWhileOffline(services.connectivity, listEmulatorOrigins(ports));
 window.tickset = {
   services,
   navigationRef,
+  isFirstDownloadDone: uid => isFirstDownloadDone(services.storage, uid),
   async signIn(email, password) {
     await signInWithEmailAndPassword(services.firebase.auth, email, password);
   },

@@ -7,6 +7,7 @@ export interface PreviewControls {
   services: PreviewServices;
   navigationRef: NavigationContainerRefWithCurrent<RootStackParamList>;
   signIn(email: string, password: string): Promise<void>;
+  isFirstDownloadDone(uid: string): Promise<boolean>;
 }
 
 declare global {

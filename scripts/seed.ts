@@ -1,4 +1,6 @@
-import {publishContent} from '../content/publish/publishContent';
+import {initializeApp} from 'firebase-admin/app';
+import {getFirestore} from 'firebase-admin/firestore';
+import {publishContent} from '../content/publishContent';
 import {
   EMULATOR_PROJECT_ID,
   getEmulatorVariables,
@@ -30,7 +32,7 @@ runScript(async () => {
   }
   Object.assign(process.env, getEmulatorVariables(ports));
   await publishContent({
-    projectId: EMULATOR_PROJECT_ID,
+    firestore: getFirestore(initializeApp({projectId: EMULATOR_PROJECT_ID})),
     mediaBaseUrl: `http://${LOOPBACK_HOST}:${ports.media}`,
   });
   await createMissingTestLogins();

@@ -3,13 +3,16 @@ import {
   connectFirestoreEmulator,
   doc,
   getFirestore,
+  increment,
   serverTimestamp,
   setDoc,
   Timestamp,
   writeBatch,
+  type DocumentData,
   type Firestore,
 } from 'firebase/firestore/lite';
 import type {RecordChanges} from '../../src/models/collections';
+import type {Entitlement} from '../../src/models/entitlement';
 import {EMULATOR_SETTINGS, getServicePorts, LOOPBACK_HOST} from '../emulators';
 import {createUniqueEmail, TEST_PASSWORD} from '../testLogins';
 
@@ -65,6 +68,7 @@ export async function writeServerRecords(uid: string, changes: RecordChanges): P
   const syncFields = {updatedAt: Date.now(), syncedAt: serverTimestamp()};
   const writes = Object.entries(changes).flatMap(([name, records]) =>
     records.map(record => ({
+      name,
       path: name === 'profiles' ? `users/${uid}` : `users/${uid}/${name}/${record.id}`,
       // The JSON round trip drops undefined fields, which Firestore refuses.
       data: {deleted: false, ...JSON.parse(JSON.stringify(record)), ...syncFields},
@@ -72,18 +76,26 @@ export async function writeServerRecords(uid: string, changes: RecordChanges): P
   );
   for (let startIndex = 0; startIndex < writes.length; startIndex += BATCH_SIZE) {
     const batch = writeBatch(firestore);
-    for (const {path, data} of writes.slice(startIndex, startIndex + BATCH_SIZE)) {
+    const syncState: DocumentData = {syncedAt: serverTimestamp()};
+    for (const {name, path, data} of writes.slice(startIndex, startIndex + BATCH_SIZE)) {
       batch.set(doc(firestore, path), data);
+      syncState[name] = increment(1);
     }
-    await batch.commit();
+    await batch
+      .set(doc(firestore, `users/${uid}/syncState/latest`), syncState, {merge: true})
+      .commit();
   }
+}
+
+export function createProEntitlement(): Required<Pick<Entitlement, 'pro' | 'plan' | 'expiresAt'>> {
+  return {pro: true, plan: 'annual', expiresAt: Date.now() + YEAR_MS};
 }
 
 /** Gives the user an annual PRO entitlement that no store purchase backs. */
 export async function grantPro(uid: string): Promise<void> {
+  const entitlement = createProEntitlement();
   await setDoc(doc(getOwnerFirestore(), 'entitlements', uid), {
-    pro: true,
-    plan: 'annual',
-    expiresAt: Timestamp.fromMillis(Date.now() + YEAR_MS),
+    ...entitlement,
+    expiresAt: Timestamp.fromMillis(entitlement.expiresAt),
   });
 }

@@ -1,5 +1,6 @@
 import {createNavigationContainerRef} from '@react-navigation/native';
 import {act, render, waitFor, type RenderResult} from '@testing-library/react-native';
+import {isFirstDownloadDone} from '../../dev/seed/firstDownload';
 import {App} from '../../src/App';
 import type {RootStackParamList} from '../../src/navigation/types';
 import {addCleanup} from './cleanup';
@@ -12,6 +13,8 @@ export class TestApp {
   screen: RenderResult;
 
   constructor(readonly device: TestDevice) {
+    // Sync, storage and timers update the app at any time, so no `act` scope can contain them.
+    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     this.screen = this.mount();
     addCleanup(() => this.unmount());
   }
@@ -22,6 +25,13 @@ export class TestApp {
       expect(this.navigationRef.isReady()).toBe(true);
       expect(this.navigationRef.getRootState()?.routeNames).toContain('Tabs');
     });
+  }
+
+  /** Resolves when all of the user's records on the server are on the device. */
+  async waitForFirstDownload(uid: string) {
+    await waitFor(async () =>
+      expect(await isFirstDownloadDone(this.device.storage, uid)).toBe(true),
+    );
   }
 
   async navigate<Name extends keyof RootStackParamList>(

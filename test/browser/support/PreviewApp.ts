@@ -10,6 +10,7 @@ import {REGULAR_PHONE, type PhoneSize} from './phoneSizes';
 const ACTION_TIMEOUT_MS = 30_000;
 /** Includes Metro's first build. */
 const LOAD_TIMEOUT_MS = 180_000;
+const POLL_INTERVAL_MS = 100;
 const SWIPE_DISTANCE = 200;
 
 export interface PreviewOptions {
@@ -56,14 +57,20 @@ export class PreviewApp {
     return app;
   }
 
-  /** Creates a user from `seed`, signs in, and waits for the tabs unless there is no profile. */
-  async signInAsNewUser(seed: UserSeed = {}): Promise<Account> {
-    const account = await seedUser(seed, {today: this.today});
+  /** Signs in and waits for nothing else. */
+  async signIn(account: Account): Promise<void> {
     await this.page.evaluate(
       ({email, password}) => window.tickset.signIn(email, password),
       account,
     );
+  }
+
+  /** Creates a user from `seed` and signs in. With a profile, waits for the tabs and all records. */
+  async signInAsNewUser(seed: UserSeed = {}): Promise<Account> {
+    const account = await seedUser(seed, {today: this.today});
+    await this.signIn(account);
     if (seed.profile !== null) {
+      await this.waitForFirstDownload(account.uid);
       await this.page.waitForFunction(() => {
         const {navigationRef} = window.tickset;
         return navigationRef.isReady() && navigationRef.getRootState()?.routeNames.includes('Tabs');
@@ -134,6 +141,17 @@ export class PreviewApp {
     }
     if (!(await this.page.evaluate(() => 'tickset' in window))) {
       throw new Error(`The preview did not start: ${this.pageErrors.join('\n')}`);
+    }
+  }
+
+  // `page.waitForFunction` does not await an asynchronous predicate.
+  private async waitForFirstDownload(uid: string): Promise<void> {
+    const deadline = Date.now() + ACTION_TIMEOUT_MS;
+    while (!(await this.page.evaluate(id => window.tickset.isFirstDownloadDone(id), uid))) {
+      if (Date.now() > deadline) {
+        throw new Error(`The first download did not finish within ${ACTION_TIMEOUT_MS} ms`);
+      }
+      await this.page.waitForTimeout(POLL_INTERVAL_MS);
     }
   }
 
