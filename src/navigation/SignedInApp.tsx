@@ -4,6 +4,7 @@ import {SheetHost} from '../components/SheetHost';
 import {CatalogProvider} from '../hooks/catalog/CatalogProvider';
 import {useRefusalToast} from '../hooks/useSessionToasts';
 import {useEntitlementRefresh} from '../hooks/entitlement/useEntitlementRefresh';
+import {useHealthRefresh} from '../hooks/health/useHealthRefresh';
 import {AudioPlayerProvider} from '../hooks/learn/AudioPlayerProvider';
 import {MiniPlayer} from '../screens/learn/components/MiniPlayer';
 import {RootNavigator} from './RootNavigator';
@@ -12,6 +13,7 @@ import {RootNavigator} from './RootNavigator';
 function BackgroundEffects(): null {
   useRefusalToast();
   useEntitlementRefresh();
+  useHealthRefresh();
   return null;
 }
 
