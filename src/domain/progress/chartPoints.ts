@@ -11,8 +11,10 @@ export interface ChartRange {
   endDate: string;
 }
 
-export const RANGE_WEEK_COUNTS = {fourWeeks: 4, twelveWeeks: 12, year: 52} as const;
-export type RangeName = keyof typeof RANGE_WEEK_COUNTS;
+export const RANGE_NAMES = ['fourWeeks', 'twelveWeeks', 'year'] as const;
+export type RangeName = (typeof RANGE_NAMES)[number];
+
+const RANGE_WEEK_COUNTS: Record<RangeName, number> = {fourWeeks: 4, twelveWeeks: 12, year: 52};
 
 /** Returns the range of whole weeks whose last week is the current one, up to `today`. */
 export function getChartRange(rangeName: RangeName, today: string): ChartRange {

@@ -1,5 +1,5 @@
 import {createDoneTask, createExercise, createTask, TEST_DATE} from '../../../test/support/records';
-import {getStrengthSeries, listTrainedExercises} from './strength';
+import {findDefaultExercise, getStrengthSeries, listTrainedExercises} from './strength';
 
 const lift = createExercise({needsWeight: true});
 const createTaskWithSets = (...sets) =>
@@ -64,4 +64,18 @@ test('lists the exercises with a done task, most often trained first', () => {
   ];
 
   expect(listTrainedExercises(tasks).map(({exerciseId}) => exerciseId)).toEqual(['dip', 'plank']);
+});
+
+test('defaults to a weighted lift over a more frequent warm-up', () => {
+  const exercises = new Map([
+    ['warm_up_jog', createExercise({category: 'warmup'})],
+    ['back_squat', lift],
+  ]);
+  const tasks = ['warm_up_jog', 'warm_up_jog', 'back_squat'].map(exerciseId =>
+    createDoneTask({exerciseId}),
+  );
+
+  expect(findDefaultExercise(listTrainedExercises(tasks), exercises, TEST_DATE).exerciseId).toBe(
+    'back_squat',
+  );
 });

@@ -1,5 +1,5 @@
 import type {DailyTask} from '../../models/dailyTask';
-import type {Exercise} from '../../models/exercise';
+import type {Exercise, ExerciseMap} from '../../models/exercise';
 import type {SetLog} from '../../models/target';
 import {getBestOneRepMax, getCountedSets} from '../sets';
 import type {ChartPoint} from './chartPoints';
@@ -90,4 +90,24 @@ function listValues(setLogs: readonly SetLog[], measure: StrengthMeasure): numbe
     }
     return set[measure] || [];
   });
+}
+
+/**
+ * Returns the exercise to chart until the user picks one: the first of `trainedExercises` that was
+ * done since `startDate`, preferring a weighted lift and then any strength exercise to a warm-up.
+ */
+export function findDefaultExercise(
+  trainedExercises: readonly TrainedExercise[],
+  exercises: ExerciseMap,
+  startDate: string,
+): TrainedExercise | undefined {
+  const candidates = trainedExercises.filter(({tasks}) =>
+    tasks.some(({date}) => date >= startDate),
+  );
+  return (
+    candidates.find(({exerciseId}) => exercises.get(exerciseId)?.needsWeight) ??
+    candidates.find(({exerciseId}) => exercises.get(exerciseId)?.category === 'strength') ??
+    candidates[0] ??
+    trainedExercises[0]
+  );
 }
