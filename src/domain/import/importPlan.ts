@@ -1,0 +1,91 @@
+import type {DailyTask} from '../../models/dailyTask';
+import type {ExerciseMap} from '../../models/exercise';
+import {matchExercises, type ExerciseMatch, type MatchCorrections} from './exerciseMatches';
+import type {ImportEntry} from './importEntries';
+
+export interface PlannedExercise extends ExerciseMatch {
+  /** The entries that are not in the history yet; never empty. */
+  entries: ImportEntry[];
+  setCount: number;
+}
+
+/** What an import would add. */
+export interface ImportPlan {
+  /** Unmatched names first, then by descending set count. */
+  exercises: PlannedExercise[];
+  workoutCount: number;
+  setCount: number;
+  /** The sets of the file that the history already has. */
+  existingSetCount: number;
+  /** Absent if there is nothing to add. */
+  dateRange?: {startDate: string; endDate: string};
+}
+
+export interface PlanInput {
+  uid: string;
+  /** Oldest first. */
+  entries: readonly ImportEntry[];
+  /** Non-deleted tasks only, so that an undone import can be repeated. */
+  existingTasks: readonly DailyTask[];
+  exercises: ExerciseMap;
+  corrections: MatchCorrections;
+}
+
+export function createImportPlan({entries, existingTasks, ...context}: PlanInput): ImportPlan {
+  const existingTasksById = new Map(existingTasks.map(task => [task.id, task]));
+  const matches = matchExercises(entries, {...context, existingTasksById});
+  const foreignKeys = listForeignTaskKeys(entries, existingTasks);
+
+  const exercisesByKey = new Map<string, PlannedExercise>();
+  const newEntries: ImportEntry[] = [];
+  for (const entry of entries) {
+    const match = matches.get(entry.matchKey);
+    if (!match || existingTasksById.has(entry.taskId)) {
+      continue;
+    }
+    const exerciseId = match.exercise?.id ?? match.customExerciseId;
+    if (foreignKeys.has(getTaskKey(entry.startedAt, exerciseId))) {
+      continue;
+    }
+    const planned = exercisesByKey.get(match.key) ?? {...match, entries: [], setCount: 0};
+    planned.entries.push(entry);
+    planned.setCount += entry.exercise.setLogs.length;
+    exercisesByKey.set(match.key, planned);
+    newEntries.push(entry);
+  }
+
+  const startDate = newEntries[0]?.workout.date;
+  const endDate = newEntries.at(-1)?.workout.date;
+  return {
+    exercises: [...exercisesByKey.values()].sort(compareForReview),
+    workoutCount: new Set(newEntries.map(({workout}) => workout)).size,
+    setCount: countSets(newEntries),
+    existingSetCount: countSets(entries) - countSets(newEntries),
+    dateRange: startDate && endDate ? {startDate, endDate} : undefined,
+  };
+}
+
+/**
+ * Identifies by start and exercise the imported tasks whose ids are not in the file. An id differs
+ * if the other app renamed the exercise, or if the task was restored from another account.
+ */
+function listForeignTaskKeys(
+  entries: readonly ImportEntry[],
+  existingTasks: readonly DailyTask[],
+): Set<string> {
+  const fileTaskIds = new Set(entries.map(({taskId}) => taskId));
+  const foreignTasks = existingTasks.filter(({id, importId}) => importId && !fileTaskIds.has(id));
+  return new Set(foreignTasks.map(task => getTaskKey(task.startedAt, task.exerciseId)));
+}
+
+function getTaskKey(startedAt: number | undefined, exerciseId: string): string {
+  return `${startedAt} ${exerciseId}`;
+}
+
+function countSets(entries: readonly ImportEntry[]): number {
+  return entries.reduce((setCount, {exercise}) => setCount + exercise.setLogs.length, 0);
+}
+
+function compareForReview(a: PlannedExercise, b: PlannedExercise): number {
+  return Number(Boolean(a.exercise)) - Number(Boolean(b.exercise)) || b.setCount - a.setCount;
+}

@@ -1,0 +1,88 @@
+import dayjs from 'dayjs';
+import ca from 'dayjs/locale/ca';
+import cs from 'dayjs/locale/cs';
+import da from 'dayjs/locale/da';
+import de from 'dayjs/locale/de';
+import el from 'dayjs/locale/el';
+import es from 'dayjs/locale/es';
+import fi from 'dayjs/locale/fi';
+import fr from 'dayjs/locale/fr';
+import hr from 'dayjs/locale/hr';
+import hu from 'dayjs/locale/hu';
+import id from 'dayjs/locale/id';
+import it from 'dayjs/locale/it';
+import nb from 'dayjs/locale/nb';
+import nl from 'dayjs/locale/nl';
+import pl from 'dayjs/locale/pl';
+import pt from 'dayjs/locale/pt';
+import ro from 'dayjs/locale/ro';
+import ru from 'dayjs/locale/ru';
+import sv from 'dayjs/locale/sv';
+import tr from 'dayjs/locale/tr';
+import uk from 'dayjs/locale/uk';
+import {memoizeByText} from './memoizeByText';
+import {splitIntoWords} from './words';
+
+const LOCALES = [
+  'en',
+  ca,
+  cs,
+  da,
+  de,
+  el,
+  es,
+  fi,
+  fr,
+  hr,
+  hu,
+  id,
+  it,
+  nb,
+  nl,
+  pl,
+  pt,
+  ro,
+  ru,
+  sv,
+  tr,
+  uk,
+];
+/** Slavic locales inflect the month name after a day number. */
+const MONTH_FORMATS = ['D MMM', 'D MMMM', 'MMMM'];
+const MIN_ABBREVIATION_LENGTH = 3;
+
+/** The month, from 1 to 12, that a word denotes in each locale that has it, by locale index. */
+export type MonthMeanings = ReadonlyMap<number, number>;
+
+export type MonthLookup = (word: string) => MonthMeanings;
+
+/** Returns a memoised look-up of month names, given as words of `splitIntoWords`. */
+export function createMonthLookup(): MonthLookup {
+  let namesByLocale: string[][][] | undefined;
+  return memoizeByText(word => findMeanings(word, (namesByLocale ??= LOCALES.map(listMonthNames))));
+}
+
+/** Returns the spellings of each month in `locale`. */
+function listMonthNames(locale: string | ILocale): string[][] {
+  return Array.from({length: 12}, (_, monthIndex) => {
+    const date = dayjs(new Date(2000, monthIndex, 15)).locale(locale);
+    return MONTH_FORMATS.map(format => splitIntoWords(date.format(format)).at(-1) ?? '');
+  });
+}
+
+/** Phones abbreviate differently from dayjs (`sept`, `sep`), so a unique prefix also matches. */
+function findMeanings(word: string, namesByLocale: string[][][]): MonthMeanings {
+  const meanings = new Map<number, number>();
+  const hasPrefix = (names: string[]): boolean =>
+    word.length >= MIN_ABBREVIATION_LENGTH && names.some(name => name.startsWith(word));
+
+  for (const [localeIndex, months] of namesByLocale.entries()) {
+    const exactIndex = months.findIndex(names => names.includes(word));
+    const prefixIndex = months.filter(hasPrefix).length === 1 ? months.findIndex(hasPrefix) : -1;
+    const monthIndex = exactIndex === -1 ? prefixIndex : exactIndex;
+    if (monthIndex !== -1) {
+      meanings.set(localeIndex, monthIndex + 1);
+    }
+  }
+  return meanings;
+}
