@@ -3,6 +3,7 @@ import {ErrorBoundary} from 'react-error-boundary';
 import {CrashNotice} from './components/CrashNotice';
 import {ToastHost} from './components/ToastHost';
 import {AppProviders} from './contexts/AppProviders';
+import {ReminderSchedulerProvider} from './contexts/ReminderSchedulerProvider';
 import {SessionProvider} from './contexts/SessionProvider';
 import type {AppServices} from './lib/services';
 import type {NavigationRef} from './navigation/NavigationRoot';
@@ -18,7 +19,9 @@ export function App({services, navigationRef}: AppProps): ReactElement {
     <AppProviders services={services}>
       <ErrorBoundary FallbackComponent={CrashNotice}>
         <SessionProvider>
-          <SessionRouter navigationRef={navigationRef} />
+          <ReminderSchedulerProvider>
+            <SessionRouter navigationRef={navigationRef} />
+          </ReminderSchedulerProvider>
         </SessionProvider>
       </ErrorBoundary>
       <ToastHost />

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {QueryProvider} from '../contexts/QueryProvider';
+import {useSignOutCancellation} from '../hooks/reminders/useSignOutCancellation';
 import {useSession} from '../hooks/useSession';
 import {useAccountDeletedToast} from '../hooks/useSessionToasts';
 import {LaunchScreen} from '../screens/onboarding/LaunchScreen';
@@ -29,6 +30,7 @@ function renderFlow(status: 'signedOut' | 'downloading' | 'needsProfile' | 'read
 /** Shows the part of the app that the session's status calls for. */
 export function SessionRouter({navigationRef}: {navigationRef?: NavigationRef}): ReactElement {
   const {status, user, retry} = useSession();
+  useSignOutCancellation();
   useAccountDeletedToast();
   if (status === 'loading' || status === 'failed') {
     return <LaunchScreen onRetry={status === 'failed' ? retry : undefined} />;

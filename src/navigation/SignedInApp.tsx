@@ -6,6 +6,7 @@ import {useRefusalToast} from '../hooks/useSessionToasts';
 import {useEntitlementRefresh} from '../hooks/entitlement/useEntitlementRefresh';
 import {useHealthRefresh} from '../hooks/health/useHealthRefresh';
 import {AudioPlayerProvider} from '../hooks/learn/AudioPlayerProvider';
+import {useReminderEffects} from '../hooks/reminders/useReminderEffects';
 import {MiniPlayer} from '../screens/learn/components/MiniPlayer';
 import {RootNavigator} from './RootNavigator';
 
@@ -14,6 +15,7 @@ function BackgroundEffects(): null {
   useRefusalToast();
   useEntitlementRefresh();
   useHealthRefresh();
+  useReminderEffects();
   return null;
 }
 

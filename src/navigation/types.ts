@@ -37,7 +37,7 @@ export type RootStackParamList = {
   EditProfile: undefined;
   TrainingSetup: undefined;
   WorkoutSettings: undefined;
-  Goals: undefined;
+  PastGoals: undefined;
   GoalEditor: {goalId?: string} | undefined;
   Reminders: undefined;
   Appearance: undefined;

@@ -44,13 +44,7 @@ export function ProfileSetupNavigator(): ReactElement {
           </SetupStep>
         )}
       </Stack.Screen>
-      <Stack.Screen name="SetupHealth">
-        {() => (
-          <SetupStep name="health">
-            <HealthPrompt onDone={saveProfile} />
-          </SetupStep>
-        )}
-      </Stack.Screen>
+      <Stack.Screen name="SetupHealth">{() => <HealthPrompt onDone={saveProfile} />}</Stack.Screen>
     </Stack.Navigator>
   );
 }

@@ -7,12 +7,11 @@ import {useAuthActions} from '../../../hooks/useAuthActions';
 import {showToast} from '../../../lib/toast';
 import {StepScreen} from './StepScreen';
 
-const STEP_NAMES = ['personal', 'goals', 'training', 'health'] as const;
+const STEP_NAMES = ['personal', 'goals', 'training'] as const;
 
 interface SetupStepProps {
   name: (typeof STEP_NAMES)[number];
-  /** Without it the step has no footer. */
-  onContinue?(): void;
+  onContinue(): void;
   children: ReactNode;
 }
 
@@ -20,8 +19,6 @@ export function SetupStep({name, onContinue, children}: SetupStepProps): ReactEl
   const {t} = useTranslation(['onboarding', 'common']);
   const {signOut} = useAuthActions();
   const stepIndex = STEP_NAMES.indexOf(name);
-  const heading =
-    name === 'health' ? {} : {title: t(`setup.${name}.title`), message: t(`setup.${name}.message`)};
 
   function leaveSetup(): void {
     signOut().catch(() => showToast({tone: 'error', message: t('errors.unknown')}));
@@ -29,7 +26,8 @@ export function SetupStep({name, onContinue, children}: SetupStepProps): ReactEl
 
   return (
     <StepScreen
-      {...heading}
+      title={t(`setup.${name}.title`)}
+      message={t(`setup.${name}.message`)}
       leading={
         stepIndex === 0 ? (
           <Button label={t('setup.signOut')} variant="surface" size="pill" onPress={leaveSetup} />
@@ -50,7 +48,7 @@ export function SetupStep({name, onContinue, children}: SetupStepProps): ReactEl
           </View>
         </View>
       }
-      footer={onContinue && <Button label={t('common:actions.continue')} onPress={onContinue} />}>
+      footer={<Button label={t('common:actions.continue')} onPress={onContinue} />}>
       {children}
     </StepScreen>
   );

@@ -8,8 +8,8 @@ import {Screen} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 
 interface StepScreenProps {
-  title?: string;
-  message?: string;
+  title: string;
+  message: string;
   /** Replaces the back button. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -44,14 +44,12 @@ export function StepScreen({
   );
   return (
     <Screen background="gradient" header={header} footer={footer}>
-      {title !== undefined && (
-        <View className="gap-1 px-3.5 pb-1.5 pt-1">
-          <Text variant="display" role="heading" maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
-          <Text>{message}</Text>
-        </View>
-      )}
+      <View className="gap-1 px-3.5 pb-1.5 pt-1">
+        <Text variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        <Text>{message}</Text>
+      </View>
       {children}
     </Screen>
   );
