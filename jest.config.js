@@ -69,7 +69,7 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 180_000,
   maxWorkers: 2,
   workerIdleMemoryLimit: '1500MB',
   projects: [

@@ -3,6 +3,11 @@ import {act, render, waitFor, type RenderResult} from '@testing-library/react-na
 import {isFirstDownloadDone} from '../../dev/seed/firstDownload';
 import {App} from '../../src/App';
 import type {RootStackParamList} from '../../src/navigation/types';
+// The app loads these on demand. With a cold Jest cache that takes longer than a query's timeout.
+import '../../src/navigation/SignedInApp';
+import '../../src/screens/onboarding/ProfileSetupNavigator';
+import '../../src/screens/onboarding/SignedOutNavigator';
+import '../../src/screens/today/TodayScreen';
 import {addCleanup} from './cleanup';
 import type {TestDevice} from './TestDevice';
 
