@@ -5,7 +5,7 @@ import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handl
 const DEFAULT_SWIPE_DISTANCE = 240;
 
 /** Performs a horizontal drag on the pan gesture that was built with `.withTestId(testId)`. */
-export async function swipe(
+export async function fireSwipe(
   testId: string,
   direction: 'left' | 'right',
   distance = DEFAULT_SWIPE_DISTANCE,
@@ -22,6 +22,6 @@ export async function swipe(
 }
 
 /** Performs the tap gesture that was built with `.withTestId(testId)`. */
-export async function tap(testId: string) {
+export async function fireTap(testId: string) {
   await act(async () => fireGestureHandler(getByGestureTestId(testId)));
 }
