@@ -1,3 +1,5 @@
 import type {StackRoute} from '../../navigation/types';
 
-export const importExportRoutes: StackRoute[] = [];
+export const importExportRoutes: StackRoute[] = [
+  {name: 'ImportExport', getComponent: () => require('./ImportExportScreen').ImportExportScreen},
+];

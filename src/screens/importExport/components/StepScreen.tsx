@@ -1,0 +1,16 @@
+import {usePreventRemove} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {Screen} from '../../../components/Screen';
+
+interface StepScreenProps {
+  title: string;
+  /** Called for the back button and for the system's back action, which stays on the route. */
+  onBack(): void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function StepScreen(props: StepScreenProps): ReactElement {
+  usePreventRemove(true, props.onBack);
+  return <Screen {...props} />;
+}
