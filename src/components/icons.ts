@@ -76,3 +76,6 @@ export {default as Upload} from 'lucide-react-native/icons/upload';
 export {default as UserRound} from 'lucide-react-native/icons/user-round';
 export {default as WifiOff} from 'lucide-react-native/icons/wifi-off';
 export {default as X} from 'lucide-react-native/icons/x';
+export {default as ChevronsLeft} from 'lucide-react-native/icons/chevrons-left';
+export {default as ChevronsRight} from 'lucide-react-native/icons/chevrons-right';
+export {default as StickyNote} from 'lucide-react-native/icons/sticky-note';

@@ -9,9 +9,17 @@ import {
   type Target,
 } from '../models/target';
 import {parseDecimalInput} from './decimalInput';
-import {convertToKg, convertToMeters, getDisplayDistance, getDisplayWeight} from './units';
+import {
+  convertToKg,
+  convertToMeters,
+  getDisplayDistance,
+  getDisplayWeight,
+  roundToStep,
+} from './units';
 
 export type AmountField = keyof Target;
+/** `minutes` is another way to type `seconds`, and `meters` another way to type `distanceMeters`. */
+export type InputField = AmountField | 'minutes' | 'meters';
 
 export interface InputError {
   reason: 'notNumber' | 'notInteger' | 'tooLow' | 'tooHigh';
@@ -23,17 +31,19 @@ export type ParsedInput =
   {value: number; error?: undefined} | {value?: undefined; error: InputError};
 
 /** The limits in stored units. */
-const FIELD_RULES: Record<AmountField, {max: number; isInteger: boolean; allowsZero: boolean}> = {
+const FIELD_RULES: Record<InputField, {max: number; isInteger: boolean; allowsZero: boolean}> = {
   sets: {max: MAX_SETS, isInteger: true, allowsZero: false},
   reps: {max: MAX_REPS, isInteger: true, allowsZero: false},
   seconds: {max: MAX_SECONDS, isInteger: true, allowsZero: false},
+  minutes: {max: MAX_SECONDS, isInteger: false, allowsZero: false},
+  meters: {max: MAX_DISTANCE_METERS, isInteger: false, allowsZero: false},
   distanceMeters: {max: MAX_DISTANCE_METERS, isInteger: false, allowsZero: false},
   weightKg: {max: MAX_WEIGHT_KG, isInteger: false, allowsZero: true},
 };
 
 /** Returns the text of a field for a stored value: kg or lb, km or miles, or a plain count. */
 export function formatAmountInput(
-  field: AmountField,
+  field: InputField,
   value: number | undefined,
   unitSystem: UnitSystem,
 ): string {
@@ -45,7 +55,7 @@ export function formatAmountInput(
  * returns `storedValue`, so that rounding for display never changes what is stored.
  */
 export function parseAmountInput(
-  field: AmountField,
+  field: InputField,
   text: string,
   unitSystem: UnitSystem,
   storedValue?: number,
@@ -72,16 +82,28 @@ export function getMetricField(metric: Metric): 'reps' | 'seconds' | 'distanceMe
   return ({reps: 'reps', time: 'seconds', distance: 'distanceMeters'} as const)[metric];
 }
 
-function convertToDisplay(field: AmountField, value: number, unitSystem: UnitSystem): number {
-  if (field === 'weightKg') {
-    return getDisplayWeight(value, unitSystem);
+function convertToDisplay(field: InputField, value: number, unitSystem: UnitSystem): number {
+  switch (field) {
+    case 'weightKg':
+      return getDisplayWeight(value, unitSystem);
+    case 'distanceMeters':
+      return getDisplayDistance(value, unitSystem);
+    case 'minutes':
+      return roundToStep(value / 60, 0.01);
+    default:
+      return Math.round(value);
   }
-  return field === 'distanceMeters' ? getDisplayDistance(value, unitSystem) : value;
 }
 
-function convertToStored(field: AmountField, value: number, unitSystem: UnitSystem): number {
-  if (field === 'weightKg') {
-    return convertToKg(value, unitSystem);
+function convertToStored(field: InputField, value: number, unitSystem: UnitSystem): number {
+  switch (field) {
+    case 'weightKg':
+      return convertToKg(value, unitSystem);
+    case 'distanceMeters':
+      return convertToMeters(value, unitSystem);
+    case 'minutes':
+      return Math.round(value * 60);
+    default:
+      return value;
   }
-  return field === 'distanceMeters' ? convertToMeters(value, unitSystem) : value;
 }

@@ -1,6 +1,9 @@
-import {BADGE_CODES, type BadgeCode} from '../models/badge';
+import {BADGE_CODES, type BadgeCode, type UserBadge} from '../models/badge';
 import {getEnrollmentProgress, type ProgramContext} from './programSessions';
 import {getActiveStreakLength} from './streak';
+
+/** A badge is stored just after the task that earned it. */
+const MAX_AWARD_DELAY_MS = 60_000;
 
 export interface BadgeProgress {
   current: number;
@@ -26,6 +29,18 @@ export function findNewBadges(context: ProgramContext): BadgeCode[] {
   return BADGE_CODES.filter(
     code => !awardedCodes.has(code) && progress[code].current >= progress[code].required,
   );
+}
+
+export function findBadgesEarnedIn(
+  period: {startedAt: number; endedAt: number},
+  userBadges: readonly UserBadge[],
+): BadgeCode[] {
+  return userBadges
+    .filter(
+      ({earnedAt}) =>
+        earnedAt >= period.startedAt && earnedAt <= period.endedAt + MAX_AWARD_DELAY_MS,
+    )
+    .map(({id}) => id);
 }
 
 function getStreakProgress(required: number, {summary, today}: ProgramContext): BadgeProgress {

@@ -44,3 +44,18 @@ export function listDates(startDate: string, endDate: string, stepDays = 1): str
 export function listWeekStarts(startDate: string, endDate: string): string[] {
   return listDates(getWeekStart(startDate), endDate, 7);
 }
+
+export function getMonthStart(date: string): string {
+  return `${date.slice(0, 7)}-01`;
+}
+
+/** Returns the first date of the month that is `monthCount` months after the month of `date`. */
+export function addMonths(date: string, monthCount: number): string {
+  const monthStart = new Date(getMonthStart(date));
+  monthStart.setUTCMonth(monthStart.getUTCMonth() + monthCount);
+  return monthStart.toISOString().slice(0, 10);
+}
+
+export function getMonthEnd(date: string): string {
+  return addDays(addMonths(date, 1), -1);
+}

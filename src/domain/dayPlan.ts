@@ -152,7 +152,8 @@ function createEntry(task: DailyTask, summary: HistorySummary, context: PlanCont
   return isSameTarget(target, task.target) ? {...entry, targetChange: change} : entry;
 }
 
-function findPrescription(
+/** Returns undefined if the workout task or the exercise of `task` no longer exists. */
+export function findPrescription(
   task: DailyTask,
   workoutTask: WorkoutTask | undefined,
   {data, exercises}: PlanContext,

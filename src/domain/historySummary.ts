@@ -1,6 +1,7 @@
 import type {DailyTask} from '../models/dailyTask';
 import {addTaskToEnrollmentSummary, type EnrollmentSummary} from './enrollmentSummary';
 import {addSetsToBests, type PersonalBests} from './personalBests';
+import {isReducedLoad} from './prescription';
 import type {CompletedTask} from './progression';
 import {getBestOneRepMax} from './sets';
 import {extendStreak, type Streak} from './streak';
@@ -16,6 +17,7 @@ export interface ExerciseSummary {
   lastResult: TaskResult;
   /** The note of the last done task. */
   lastNote?: string;
+  /** A lighter week does not replace it, or the next block would start too light. */
   latestOneRepMaxKg?: number;
   bests: PersonalBests;
 }
@@ -93,11 +95,14 @@ function addDoneTask(summary: HistorySummary, task: DailyTask): void {
   summary.longestStreakLength = Math.max(summary.longestStreakLength, summary.latestStreak.length);
 
   const exercise = summary.exercises[exerciseId];
+  const oneRepMaxKg = getBestOneRepMax(setLogs);
   summary.exercises[exerciseId] = {
     doneCount: (exercise?.doneCount ?? 0) + 1,
     lastResult: taskResult,
     lastNote: task.note,
-    latestOneRepMaxKg: getBestOneRepMax(setLogs) ?? exercise?.latestOneRepMaxKg,
+    latestOneRepMaxKg: isReducedLoad(progressionKey)
+      ? (exercise?.latestOneRepMaxKg ?? oneRepMaxKg)
+      : (oneRepMaxKg ?? exercise?.latestOneRepMaxKg),
     bests: addSetsToBests(exercise?.bests ?? {}, setLogs),
   };
   if (progressionKey) {

@@ -69,3 +69,8 @@ export function getProgressionKey({
   const load = loadFactor === 1 ? undefined : loadFactor;
   return [exerciseId, sets, reps, seconds, distanceMeters, roundedWeightKg, load].join('|');
 }
+
+/** Returns true if `progressionKey` ends with a load factor under 1, as in a lighter week. */
+export function isReducedLoad(progressionKey: string | undefined): boolean {
+  return Number(progressionKey?.split('|').at(-1) || 1) < 1;
+}

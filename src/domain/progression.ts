@@ -4,7 +4,7 @@ import {getCountedSets} from './sets';
 import {applyStep} from './targetStep';
 
 const WEIGHT_TOLERANCE_KG = 0.01;
-const MAX_EASY_EFFORT = 3;
+export const MAX_EASY_EFFORT = 3;
 export const MAX_EFFORT = 5;
 
 export interface CompletedTask {
@@ -81,6 +81,11 @@ export function isTargetHit(
 ): boolean {
   const hitSets = getCountedSets(setLogs).filter(set => isSetHit(set, target, isAssisted));
   return hitSets.length >= target.sets;
+}
+
+/** Returns the target from which the step after `task` starts. */
+export function getSessionBase(task: CompletedTask, isAssisted = false): Target {
+  return evaluateSession(task, isAssisted).base;
 }
 
 function getStepReason(last: Session, previous: Session | undefined): AdjustmentReason | undefined {

@@ -1,5 +1,6 @@
 import {createDoneTask, createExercise} from '../../test/support/records';
 import {addTasksToSummary, createEmptySummary} from './historySummary';
+import {getProgressionKey} from './prescription';
 import {isWeightMissing, isWeightSuspicious, resolveTarget} from './resolveTarget';
 import {convertFromKg, convertToKg} from './units';
 
@@ -37,6 +38,19 @@ describe('starting weight', () => {
     expect(resolveSquat({target: {sets: 2, reps: 5}, loadFactor: 0.8}, tasks).target.weightKg).toBe(
       77.5,
     );
+  });
+
+  test('is not lowered by a lighter week', () => {
+    const target = {sets: 2, reps: 5};
+    const progressionKey = getProgressionKey({exerciseId: 'squat', target, loadFactor: 0.8});
+    const lighterTask = createSquatTask(
+      {...target, weightKg: 77.5},
+      {progressionKey, date: '2027-01-08'},
+    );
+
+    expect(
+      resolveSquat({target: {sets: 3, reps: 12}}, [...tasks, lighterTask]).target.weightKg,
+    ).toBe(80);
   });
 
   test('rounds a computed 126 lb down to 125 lb', () => {

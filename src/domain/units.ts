@@ -4,6 +4,16 @@ export const KG_PER_POUND = 0.45359237;
 export const METERS_PER_MILE = 1609.344;
 export const METERS_PER_INCH = 0.0254;
 
+/** Returns true if a distance reads better in metres than in kilometres or miles. */
+export function isShortDistance(distanceMeters: number, unitSystem: UnitSystem): boolean {
+  return distanceMeters < (unitSystem === 'imperial' ? 400 : 1000);
+}
+
+/** Returns true if a duration reads better in seconds than in minutes. */
+export function isShortDuration(seconds: number): boolean {
+  return seconds < 120;
+}
+
 export function roundToStep(value: number, step: number): number {
   // toFixed removes the binary error of the multiplication, as in 3 * 0.1.
   return Number((Math.round(value / step) * step).toFixed(6));

@@ -1,7 +1,12 @@
 import dayjs from 'dayjs';
 import type {TFunction} from 'i18next';
 import type {TargetChange} from '../domain/resolveTarget';
-import {getDisplayDistance, getDisplayWeight} from '../domain/units';
+import {
+  getDisplayDistance,
+  getDisplayWeight,
+  isShortDistance,
+  isShortDuration,
+} from '../domain/units';
 import type {Exercise} from '../models/exercise';
 import type {UnitSystem} from '../models/profile';
 import type {Amount, Target} from '../models/target';
@@ -35,9 +40,6 @@ export interface Formatters {
 }
 
 const SEPARATOR = ' · ';
-/** Shorter distances read better in metres, and shorter durations in seconds. */
-const MIN_LONG_DISTANCE_METERS: Record<UnitSystem, number> = {metric: 1000, imperial: 400};
-const MIN_LONG_DURATION_SECONDS = 120;
 const AMOUNT_FIELDS = ['reps', 'seconds', 'distanceMeters', 'weightKg'] as const;
 const DIRECTION_KEYS = ['change.up', 'change.down'] as const;
 const ASSISTANCE_KEYS = ['change.moreAssistance', 'change.lessAssistance'] as const;
@@ -51,14 +53,14 @@ export function createFormatters(t: TFunction<'training'>, unitSystem: UnitSyste
   }
 
   function formatDistance(distanceMeters: number): string {
-    return distanceMeters < MIN_LONG_DISTANCE_METERS[unitSystem]
+    return isShortDistance(distanceMeters, unitSystem)
       ? `${Math.round(distanceMeters)} ${t('units.meters')}`
       : `${getDisplayDistance(distanceMeters, unitSystem)} ${distanceUnit}`;
   }
 
   function formatDuration(seconds: number): string {
     const total = Math.round(seconds);
-    if (total < MIN_LONG_DURATION_SECONDS) {
+    if (isShortDuration(total)) {
       return `${total} ${t('units.seconds')}`;
     }
     const parts = [

@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
+import {BadgeCelebration} from '../components/BadgeCelebration';
 import {DockContext} from '../components/Dock';
+import {RestTimerBar} from '../components/session/RestTimerBar';
 import {SheetHost} from '../components/SheetHost';
 import {CatalogProvider} from '../hooks/catalog/CatalogProvider';
 import {useRefusalToast} from '../hooks/useSessionToasts';
@@ -8,6 +10,8 @@ import {useHealthRefresh} from '../hooks/health/useHealthRefresh';
 import {AudioPlayerProvider} from '../hooks/learn/AudioPlayerProvider';
 import {useReminderEffects} from '../hooks/reminders/useReminderEffects';
 import {MiniPlayer} from '../screens/learn/components/MiniPlayer';
+import {useRestAlert} from '../hooks/session/useRestAlert';
+import {useUntouchedTaskBackfill} from '../hooks/workouts/useUntouchedTaskBackfill';
 import {RootNavigator} from './RootNavigator';
 
 /** Runs the hooks that work in the background on every screen. */
@@ -16,6 +20,8 @@ function BackgroundEffects(): null {
   useEntitlementRefresh();
   useHealthRefresh();
   useReminderEffects();
+  useUntouchedTaskBackfill();
+  useRestAlert();
   return null;
 }
 
@@ -23,6 +29,7 @@ function BackgroundEffects(): null {
 const DOCKED_BARS = (
   <>
     <MiniPlayer />
+    <RestTimerBar />
   </>
 );
 
@@ -36,6 +43,7 @@ export function SignedInApp(): ReactElement {
           <SheetHost>
             <RootNavigator />
           </SheetHost>
+          <BadgeCelebration />
         </AudioPlayerProvider>
       </DockContext>
     </CatalogProvider>

@@ -25,3 +25,6 @@ export const TEXT_STYLES = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+/** Keeps a changing number from shifting the layout. */
+export const TABULAR_NUMBERS: TextStyle = {fontVariant: ['tabular-nums']};

@@ -1,3 +1,9 @@
 import type {StackRoute} from '../../navigation/types';
 
-export const historyRoutes: StackRoute[] = [];
+export const historyRoutes: StackRoute[] = [
+  {name: 'History', getComponent: () => require('./HistoryScreen').HistoryScreen},
+  {
+    name: 'ExerciseHistory',
+    getComponent: () => require('./ExerciseHistoryScreen').ExerciseHistoryScreen,
+  },
+];

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+import type {WorkoutTotals} from '../../domain/session/workoutTotals';
+import {convertFromKg} from '../../domain/units';
+import {useFormatters} from '../../hooks/useFormatters';
+
+/** Returns the duration, volume and set count, without those that are zero. */
+export function useWorkoutStats({
+  period,
+  volumeKg,
+  setCount,
+}: WorkoutTotals): {label: string; value: string}[] {
+  const {t} = useTranslation('session');
+  const {unitSystem, weightUnit} = useFormatters();
+  const minutes = period ? Math.round((period.endedAt - period.startedAt) / 60_000) : 0;
+  const volume = Math.round(convertFromKg(volumeKg, unitSystem));
+  return [
+    minutes > 0 && {label: t('summary.duration'), value: t('summary.minutes', {minutes})},
+    volume > 0 && {
+      label: t('summary.volume'),
+      value: t('summary.volumeValue', {volume, unit: weightUnit}),
+    },
+    {label: t('summary.sets'), value: String(setCount)},
+  ].filter(stat => stat !== false);
+}

@@ -1,0 +1,22 @@
+import type {DailyTask} from '../../models/dailyTask';
+import type {ExerciseSummary, TaskResult} from '../historySummary';
+import {summarizeBefore, type TaskHistory} from '../taskQueries';
+
+/** What was logged before a task. */
+export interface PriorHistory {
+  exercise?: ExerciseSummary;
+  /** The last session with the same progression key. */
+  lastSession?: TaskResult;
+}
+
+/** Returns nothing for a task before `recentStartDate`, since the summary cannot be rewound. */
+export function getPriorHistory(history: TaskHistory, task: DailyTask): PriorHistory {
+  if (task.date < history.recentStartDate) {
+    return {};
+  }
+  const summary = summarizeBefore(history, task);
+  return {
+    exercise: summary.exercises[task.exerciseId],
+    lastSession: summary.progressionResults[task.progressionKey ?? '']?.at(-1),
+  };
+}

@@ -1,0 +1,75 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {ErrorState} from '../../components/ErrorState';
+import {ChartLine} from '../../components/icons';
+import {Screen} from '../../components/Screen';
+import {Skeleton} from '../../components/Skeleton';
+import {useExerciseTasks} from '../../hooks/session/useExerciseTasks';
+import {usePlanContext} from '../../hooks/tasks/usePlanContext';
+import type {RootScreenProps} from '../../navigation/types';
+import {ExerciseOverview} from './components/ExerciseOverview';
+import {ExerciseSessionCard} from './components/ExerciseSessionCard';
+
+export function ExerciseHistoryScreen({route}: RootScreenProps<'ExerciseHistory'>): ReactElement {
+  const {t} = useTranslation('history');
+  const {exerciseId} = route.params;
+  const {summary, exercises} = usePlanContext();
+  const exercise = exercises.get(exerciseId);
+  const {doneCount = 0, bests = {}} = summary.exercises[exerciseId] ?? {};
+  const [minCount, setMinCount] = useState(1);
+  const {
+    data: tasks = [],
+    isPending,
+    isError,
+    isFetching,
+    refetch,
+  } = useExerciseTasks(exerciseId, Math.min(minCount, doneCount));
+  const name = exercise?.name ?? tasks.at(-1)?.exerciseName ?? t('title');
+
+  if (tasks.length === 0 || isError) {
+    return (
+      <Screen title={name}>
+        <Card>
+          {isPending && <Skeleton />}
+          {isError && <ErrorState message={t('loadError')} onRetry={refetch} />}
+          {!isPending && !isError && (
+            <EmptyState
+              icon={ChartLine}
+              title={t('exercise.emptyTitle')}
+              message={t('exercise.emptyMessage')}
+            />
+          )}
+        </Card>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={name} isScrollable={false}>
+      <FlashList
+        data={tasks.toReversed()}
+        keyExtractor={({id}) => id}
+        renderItem={({item}) => <ExerciseSessionCard task={item} />}
+        showsVerticalScrollIndicator={false}
+        ListHeaderComponent={
+          <ExerciseOverview name={name} exercise={exercise} bests={bests} tasks={tasks} />
+        }
+        ListFooterComponent={
+          tasks.length < doneCount ? (
+            <Button
+              label={t('exercise.showEarlier')}
+              variant="surface"
+              size="medium"
+              className="mt-2.5"
+              isLoading={isFetching}
+              onPress={() => setMinCount(tasks.length + 1)}
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../../components/Card';
+import {GradientText} from '../../../components/GradientText';
+import {ProgressRing} from '../../../components/ProgressRing';
+import {Text} from '../../../components/Text';
+import type {DayPlan, PlanContext} from '../../../domain/dayPlan';
+import {getDayTotals} from '../../../domain/dayStatus';
+import {describeDay} from './describeDay';
+import {WeekStrip} from './WeekStrip';
+
+interface DaySummaryCardProps {
+  plan: DayPlan;
+  context: PlanContext;
+  onSelectDate(date: string): void;
+}
+
+export function DaySummaryCard({plan, context, onSelectDate}: DaySummaryCardProps): ReactElement {
+  const {t} = useTranslation('today');
+  const totals = getDayTotals(plan);
+  const {doneCount, taskCount} = totals;
+  const {headline, details} = describeDay(plan, totals, context, t);
+  const name = plan.date === context.today ? context.data.profile?.displayName : undefined;
+
+  return (
+    <Card className="gap-2 pb-1.5">
+      <View className="flex-row items-center gap-2.5">
+        <View className="flex-1 gap-0.5">
+          <Text variant="headline">
+            {headline}
+            {name !== undefined && (
+              <>
+                , <GradientText>{name}</GradientText>
+              </>
+            )}
+          </Text>
+          <Text variant="secondary">{details}</Text>
+        </View>
+        <ProgressRing
+          progress={taskCount === 0 ? 0 : doneCount / taskCount}
+          accessibilityLabel={t('summary.ringLabel', {doneCount, taskCount})}>
+          <Text
+            variant={taskCount > 9 ? 'label' : 'rowTitle'}
+            maxFontSizeMultiplier={1.2}>{`${doneCount}/${taskCount}`}</Text>
+        </ProgressRing>
+      </View>
+      <WeekStrip selectedDate={plan.date} context={context} onSelect={onSelectDate} />
+    </Card>
+  );
+}
