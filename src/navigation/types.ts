@@ -6,7 +6,8 @@ import type {
 import type {ComponentType} from 'react';
 
 export type TabParamList = {
-  Today: undefined;
+  /** A new `requestedAt` resets the week strip to the current date. */
+  Today: {requestedAt: number} | undefined;
   Workouts: {segment?: 'mine' | 'library' | 'programs'} | undefined;
   Progress: undefined;
   Coach: undefined;
