@@ -238,6 +238,25 @@ export const shouldersExercises: ExerciseDefinition[] = [
     commonMistakes: ['Arching the back to get higher', 'Bending the elbows'],
   },
   {
+    id: 'prone_t_raise',
+    name: 'Prone T raise',
+    aliases: ['Floor T raise', 'Prone reverse fly'],
+    movementPattern: 'rear_shoulder',
+    muscles: ['shoulders', 'upper_back'],
+    secondaryMuscles: ['traps'],
+    target: {sets: 3, reps: 12},
+    steps: [
+      'Lie face down with your arms straight out to the sides, thumbs up.',
+      'Lift your arms off the floor and squeeze your shoulder blades together.',
+      'Hold for a second, then lower.',
+    ],
+    formCues: ['Hands stay in line with your shoulders', 'Forehead just above the floor'],
+    commonMistakes: [
+      'Letting the arms drift towards the hips',
+      'Lifting the chest instead of the arms',
+    ],
+  },
+  {
     id: 'dumbbell_reverse_fly',
     name: 'Dumbbell reverse fly',
     aliases: [

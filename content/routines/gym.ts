@@ -124,6 +124,7 @@ export const gymRoutines: Routine[] = [
       {exerciseId: 'warm_up_jog', sets: 1, seconds: 300},
       {exerciseId: 'leg_swings', sets: 1, reps: 12},
       {exerciseId: 'arm_circles', sets: 1, seconds: 30},
+      {exerciseId: 'bodyweight_squat', sets: 1, reps: 10, autoAdjust: false},
       {exerciseId: 'back_squat', sets: 5, reps: 3, restSeconds: 240},
       {exerciseId: 'bench_press', sets: 5, reps: 3, restSeconds: 210},
       {exerciseId: 'deadlift', sets: 3, reps: 3, restSeconds: 270},

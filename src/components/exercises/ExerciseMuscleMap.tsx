@@ -4,7 +4,7 @@ import {useExerciseLabels} from '../../hooks/catalog/useExerciseLabels';
 import type {Exercise} from '../../models/exercise';
 import {MuscleMap} from './MuscleMap';
 
-const SECONDARY_INTENSITY = 0.4;
+export const SECONDARY_INTENSITY = 0.4;
 
 interface ExerciseMuscleMapProps {
   exercise: Pick<Exercise, 'muscles' | 'secondaryMuscles'>;

@@ -46,7 +46,7 @@ export function ExercisePickerFooter({
       <Button
         label={isQuoted ? t('picker.createNamed', {name: query}) : t('picker.create')}
         icon={Plus}
-        variant="tinted"
+        variant={status === 'error' ? 'link' : 'tinted'}
         onPress={onCreate}
       />
     </View>

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {matchesFilter, type ExerciseFilter} from '../../domain/exerciseFilter';
 import {createSearchIndex, searchExercises} from '../../domain/exerciseSearch';
@@ -14,6 +14,8 @@ export type PickerItem =
   | {type: 'heading'; key: string; title: string}
   | {type: 'exercise'; key: string; exercise: Exercise};
 
+const NO_EXERCISES: readonly Exercise[] = [];
+
 /** Returns the search results or, for an empty `query`, `leadingSection` and then the rest. */
 export function usePickerItems(
   query: string,
@@ -22,15 +24,12 @@ export function usePickerItems(
 ): PickerItem[] {
   const {t} = useTranslation('exercises');
   const {exercises} = useExercises();
-  const isSearching = query !== '';
-  // Built at the first keystroke, so that it does not delay the opening of the sheet.
-  const index = useMemo(
-    () => (isSearching ? createSearchIndex(exercises) : undefined),
-    [exercises, isSearching],
-  );
+  // Indexed in a deferred render, so that it delays neither the sheet nor the first keystroke.
+  const indexedExercises = useDeferredValue(exercises, NO_EXERCISES);
+  const index = useMemo(() => createSearchIndex(indexedExercises), [indexedExercises]);
 
   return useMemo(() => {
-    if (index) {
+    if (query !== '') {
       return searchExercises(index, {query, ...filter}).map(createExerciseItem);
     }
     const leadingExercises = leadingSection?.exercises ?? [];
