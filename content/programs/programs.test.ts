@@ -1,6 +1,10 @@
 import {estimateMinutes} from '../../src/domain/duration';
+import {addTasksToSummary, createEmptySummary} from '../../src/domain/historySummary';
+import {pickTarget} from '../../src/domain/prescription';
+import {resolveTarget} from '../../src/domain/resolveTarget';
 import {getMetric} from '../../src/domain/substitutes';
 import {PROGRAM_CATEGORIES} from '../../src/models/program';
+import {createDoneTask} from '../../test/support/records';
 import {exercises} from '../exercises';
 import {programs} from '.';
 
@@ -66,3 +70,27 @@ test.each(programs.filter(({weeks}) => weeks >= LONG_PROGRAM_WEEKS))(
     );
   },
 );
+
+test('starts the second block of Strength Base above the last weight of the first', () => {
+  const {blocks} = programs.find(({id}) => id === 'strength_base');
+  const [firstSquat, secondSquat] = blocks.map(({sessions}) =>
+    sessions[0].tasks.find(task => task.exerciseId === 'back_squat'),
+  );
+  const lastTask = createDoneTask({
+    exerciseId: 'back_squat',
+    target: {...pickTarget(firstSquat), weightKg: 45},
+  });
+  const summary = addTasksToSummary(createEmptySummary(), [lastTask]);
+
+  const {target} = resolveTarget(
+    {
+      exerciseId: 'back_squat',
+      target: pickTarget(secondSquat),
+      loadFactor: secondSquat.loadFactor,
+      autoAdjust: true,
+    },
+    {summary, exercise: exerciseMap.get('back_squat'), unitSystem: 'metric'},
+  );
+
+  expect(target).toEqual({sets: 3, reps: 5, weightKg: 47.5});
+});

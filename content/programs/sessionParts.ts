@@ -10,8 +10,8 @@ export interface LiftSchemes {
   hold: SetScheme;
 }
 
-/** A new block starts at 90% of the estimated maximum; this raises it for a practised lift. */
-export const PRACTISED_LOAD_FACTOR = 1.05;
+/** Offsets the 90% at which a new target starts, so that a block continues at the same effort. */
+export const PRACTISED_LOAD_FACTOR = 1.1;
 
 /** Fewer sets at 80% of the usual weight, with no automatic increase. */
 export const LIGHTER_LIFTS: LiftSchemes = {
