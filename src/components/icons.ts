@@ -72,6 +72,7 @@ export {default as TrendingDown} from 'lucide-react-native/icons/trending-down';
 export {default as TrendingUp} from 'lucide-react-native/icons/trending-up';
 export {default as Trophy} from 'lucide-react-native/icons/trophy';
 export {default as Undo2} from 'lucide-react-native/icons/undo-2';
+export {default as Unlink} from 'lucide-react-native/icons/unlink';
 export {default as Upload} from 'lucide-react-native/icons/upload';
 export {default as UserRound} from 'lucide-react-native/icons/user-round';
 export {default as WifiOff} from 'lucide-react-native/icons/wifi-off';
