@@ -10,7 +10,7 @@ export interface ChoiceOption<T> {
 interface SegmentedControlProps<T> {
   options: readonly ChoiceOption<T>[];
   value: T;
-  onChange(value: T): void;
+  onChange(value: NoInfer<T>): void;
   accessibilityLabel: string;
   /** Use `inset` inside a card or sheet. */
   background?: 'surface' | 'inset';

@@ -24,6 +24,7 @@ import {useTheme} from '../themes/useTheme';
 import {DiscardDialog} from './DiscardDialog';
 import {IconButton} from './IconButton';
 import {X} from './icons';
+import {useIsTopSheet} from './SheetHost';
 import {Text} from './Text';
 
 const FADE_DURATION_MS = 160;
@@ -71,6 +72,7 @@ function OpenSheet({
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
+  const isTopSheet = useIsTopSheet();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -107,7 +109,8 @@ function OpenSheet({
 
   return (
     <Animated.View
-      aria-modal
+      aria-modal={isTopSheet}
+      aria-hidden={!isTopSheet}
       role="dialog"
       aria-label={title}
       onAccessibilityEscape={requestClose}
