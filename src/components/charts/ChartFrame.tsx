@@ -60,6 +60,7 @@ export function ChartFrame({
       onResponderGrant={selectValue}
       onResponderMove={selectValue}
       onResponderTerminate={() => setTouchFraction(undefined)}
+      className="mt-1"
       style={{height: PLOT_HEIGHT + 2 * PLOT_INSET + 18}}>
       {plotWidth > 0 && (
         <View pointerEvents="none" className="flex-1 select-none">

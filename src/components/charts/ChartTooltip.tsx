@@ -15,7 +15,7 @@ export function ChartTooltip({text, centerX, frameWidth}: ChartTooltipProps): Re
   return (
     <View
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      className="absolute -top-5 rounded-lg bg-text-primary px-2 py-1"
+      className="absolute -top-3.5 rounded-lg bg-text-primary px-2 py-1"
       style={{transform: [{translateX: left}], opacity: width > 0 ? 1 : 0}}>
       <Text variant="tag" color="surface" maxFontSizeMultiplier={1.3} numberOfLines={1}>
         {text}

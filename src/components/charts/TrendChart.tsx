@@ -15,7 +15,7 @@ import {LinePlot, type PlotPosition} from './LinePlot';
 
 const MARKER_SIZE = 12;
 
-interface TrendChartProps {
+export interface TrendChartProps {
   /** Names the chart in its spoken summary. */
   title: string;
   /** At least one, inside `range`, one per date, oldest first, in the user's units. */

@@ -1,13 +1,14 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {ENTRY_KINDS, type EntryType} from '../../domain/health/entries';
 import {useHealthEntryForm} from '../../hooks/health/useHealthEntryForm';
 import {useHealthSamples} from '../../hooks/health/useHealthSamples';
 import {useSaveHealthEntries, type ManualChange} from '../../hooks/health/useSaveHealthEntries';
 import {showToast, type ToastOptions} from '../../lib/toast';
-import {Banner} from '../Banner';
 import {Button} from '../Button';
 import {FieldError} from '../Field';
+import {Icon} from '../Icon';
 import {Lock} from '../icons';
 import {useSheetDiscardGuard} from '../Sheet';
 import {Text} from '../Text';
@@ -85,7 +86,6 @@ export function HealthEntryForm({
       {kinds.map(kind => (
         <HealthEntryField key={kind} control={control} kind={kind} />
       ))}
-      <Banner tone="neutral" icon={Lock} message={t('deviceOnlyDetail')} />
       {hasWriteFailed && <FieldError message={t('common:errors.saveFailed')} />}
       <Button
         label={t('common:actions.save')}
@@ -95,6 +95,12 @@ export function HealthEntryForm({
       {storedSamples.length > 0 && (
         <Button label={t('entry.delete')} variant="danger" size="medium" onPress={deleteEntry} />
       )}
+      <View className="flex-row items-center gap-2.5 px-1">
+        <Icon icon={Lock} size={16} color="textSecondary" />
+        <Text variant="secondary" className="flex-1">
+          {t('deviceOnlyDetail')}
+        </Text>
+      </View>
     </>
   );
 }

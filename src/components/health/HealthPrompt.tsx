@@ -49,8 +49,8 @@ export function HealthPrompt({onDone}: {onDone(): void}): ReactElement {
         <Card className="gap-4">
           <EmptyState
             icon={HeartPulse}
-            title={t('prompt.title', {provider: providerName})}
-            message={t('prompt.message')}
+            title={t('prompt.title')}
+            message={t('prompt.message', {provider: providerName})}
           />
           {hasFailed && (
             <FieldError message={t('connection.actionFailed', {provider: providerName})} />

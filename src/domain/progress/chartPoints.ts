@@ -1,4 +1,5 @@
 import {addDays, getWeekStart} from '../dates';
+import {getMean} from '../statistics';
 
 export interface ChartPoint {
   date: string;
@@ -36,4 +37,14 @@ export function getChange(points: readonly ChartPoint[]): number | undefined {
   return firstPoint && lastPoint && points.length > 1
     ? lastPoint.value - firstPoint.value
     : undefined;
+}
+
+/** Returns the mean of each week that has a point, dated at its Monday. `points` are in date order. */
+export function getWeeklyMeans(points: readonly ChartPoint[]): ChartPoint[] {
+  const valuesByWeek = new Map<string, number[]>();
+  for (const {date, value} of points) {
+    const weekStart = getWeekStart(date);
+    valuesByWeek.set(weekStart, [...(valuesByWeek.get(weekStart) ?? []), value]);
+  }
+  return Array.from(valuesByWeek, ([date, values]) => ({date, value: getMean(values)}));
 }

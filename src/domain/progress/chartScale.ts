@@ -7,7 +7,7 @@ export interface ValueAxis {
   max: number;
 }
 
-const STEP_MANTISSAS = [1, 2, 2.5, 5];
+const STEP_MANTISSAS = [1, 2, 3, 4, 5];
 
 /** Returns the tightest axis of two round steps that contains `values`, which must not be empty. */
 export function getValueAxis(values: readonly number[]): ValueAxis {
@@ -18,15 +18,13 @@ export function getValueAxis(values: readonly number[]): ValueAxis {
     return {min, max: min + 2};
   }
   for (let magnitude = 0.1; ; magnitude *= 10) {
-    for (const mantissa of STEP_MANTISSAS) {
-      const step = mantissa * magnitude;
-      // Aligning to a fraction of the step avoids an axis that is twice as tall as the data.
-      const alignment = mantissa === 1 && step >= 10 ? step / 2 : magnitude;
-      const min = roundToStep(Math.floor(minValue / alignment + 1e-9) * alignment, 0.01);
-      const max = roundToStep(min + 2 * step, 0.01);
-      if (max >= maxValue && (mantissa !== 2.5 || step >= 25)) {
-        return {min, max};
-      }
+    const alignment = magnitude < 10 ? magnitude : magnitude / 2;
+    const min = roundToStep(Math.floor(minValue / alignment + 1e-9) * alignment, 0.01);
+    const max = STEP_MANTISSAS.map(mantissa =>
+      roundToStep(min + 2 * mantissa * magnitude, 0.01),
+    ).find(candidate => candidate >= maxValue);
+    if (max !== undefined) {
+      return {min, max};
     }
   }
 }

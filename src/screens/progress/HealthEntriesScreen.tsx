@@ -37,7 +37,7 @@ export function HealthEntriesScreen(): ReactElement {
       isScrollable={false}
       actions={<DeleteEntriesButton />}
       header={
-        <SegmentedControl
+        <SegmentedControl<EntryType>
           options={ENTRY_TYPES.map(value => ({value, label: t(`entries.filters.${value}`)}))}
           value={entryType}
           onChange={setEntryType}

@@ -59,7 +59,7 @@ export function ProgressScreen(): ReactElement {
         />
       }
       header={
-        <SegmentedControl
+        <SegmentedControl<RangeName>
           options={RANGE_NAMES.map(value => ({value, label: t(`ranges.${value}`)}))}
           value={rangeName}
           onChange={setRangeName}

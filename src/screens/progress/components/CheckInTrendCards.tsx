@@ -2,7 +2,6 @@ import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {ChartHeadline} from '../../../components/charts/ChartHeadline';
-import {TrendChart} from '../../../components/charts/TrendChart';
 import {HeartPulse, Moon} from '../../../components/icons';
 import {getRecoveryPoints} from '../../../domain/health/recoveryPoints';
 import {getDailySamples} from '../../../domain/health/samples';
@@ -12,6 +11,7 @@ import {useHealthFormatters} from '../../../hooks/health/useHealthFormatters';
 import {formatOneDecimal} from '../../../i18n/formatOneDecimal';
 import {ChartCard} from './ChartCard';
 import {ChartEmptyState} from './ChartEmptyState';
+import {DailyTrendChart} from './DailyTrendChart';
 import type {HealthCardProps} from './healthCardProps';
 
 const SCORE_AXIS = {min: 0, max: 100};
@@ -40,7 +40,7 @@ export function SleepTrendCard({samples, range, onOpenEntry}: HealthCardProps): 
             figure={formatOneDecimal(getMean(points.map(({value}) => value)))}
             caption={t('sleep.average')}
           />
-          <TrendChart
+          <DailyTrendChart
             title={t('sleep.title')}
             points={points}
             range={range}
@@ -69,12 +69,12 @@ export function RecoveryTrendCard({samples, range}: HealthCardProps): ReactEleme
             figure={String(Math.round(getMean(points.map(({value}) => value))))}
             caption={t('recovery.average')}
           />
-          <TrendChart
+          <DailyTrendChart
             title={t('recovery.title')}
             points={points}
             range={range}
             axis={SCORE_AXIS}
-            formatValue={String}
+            formatValue={score => String(Math.round(score))}
           />
         </>
       ) : (

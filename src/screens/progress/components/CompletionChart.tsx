@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 import {ChartFrame, PLOT_INSET} from '../../../components/charts/ChartFrame';
 import {PLOT_OPTIONS} from '../../../components/charts/plotOptions';
@@ -45,22 +46,25 @@ export function CompletionChart({weeks}: {weeks: readonly WeekCompletion[]}): Re
     const spacing = plotWidth / weeks.length - barWidth;
     const cornerRadius = Math.min(5, barWidth / 2);
     return (
-      <BarChart
-        {...PLOT_OPTIONS}
-        disablePress
-        data={weeks.map((week, index) => ({
-          value: getCompletionPercent(week),
-          frontColor: colors.chartPrimary + (index === selectedIndex ? '' : UNSELECTED_ALPHA),
-        }))}
-        maxValue={100}
-        width={plotWidth + 2 * PLOT_INSET}
-        yAxisExtraHeight={PLOT_INSET}
-        initialSpacing={PLOT_INSET + spacing / 2}
-        barWidth={barWidth}
-        spacing={spacing}
-        barBorderTopLeftRadius={cornerRadius}
-        barBorderTopRightRadius={cornerRadius}
-      />
+      // `initialSpacing` is applied as padding twice, so a margin positions the first bar.
+      <View style={{marginLeft: PLOT_INSET + spacing / 2}}>
+        <BarChart
+          {...PLOT_OPTIONS}
+          disablePress
+          data={weeks.map((week, index) => ({
+            value: getCompletionPercent(week),
+            frontColor: colors.chartPrimary + (index === selectedIndex ? '' : UNSELECTED_ALPHA),
+          }))}
+          maxValue={100}
+          width={plotWidth}
+          yAxisExtraHeight={PLOT_INSET}
+          initialSpacing={0}
+          barWidth={barWidth}
+          spacing={spacing}
+          barBorderTopLeftRadius={cornerRadius}
+          barBorderTopRightRadius={cornerRadius}
+        />
+      </View>
     );
   }
 

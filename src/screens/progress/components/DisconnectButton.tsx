@@ -27,7 +27,7 @@ export function DisconnectButton({providerName: provider}: {providerName: string
         isDestructive
         title={t('connection.disconnectTitle', {provider})}
         message={t('connection.disconnectMessage', {provider})}
-        confirmLabel={t('connection.disconnect')}
+        confirmLabel={t('connection.disconnectConfirm')}
         onConfirm={handleConfirm}
         onCancel={() => setIsConfirming(false)}
       />
