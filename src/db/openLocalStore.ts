@@ -22,7 +22,7 @@ import {validateChanges} from './validateChanges';
 import {listStoredWeeks, readStoredTasks} from './weekTasks';
 
 /** Writes to old weeks that follow each other within this delay share one summary rebuild. */
-const SUMMARY_DELAY_MS = 250;
+const SUMMARY_DELAY_MS = 1000;
 
 export interface OpenedStore extends LocalStore {
   readonly sync: SyncAccess;

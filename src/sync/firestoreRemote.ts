@@ -22,11 +22,13 @@ import {
 } from 'firebase/firestore/lite';
 import {getFirebaseErrorCode} from '../api/auth';
 import {withTimeout} from '../api/withTimeout';
+import {forEachChunk} from '../db/chunks';
 import type {FirebaseClients} from '../lib/services';
 import {collectionSchemas, type AnyRecord, type CollectionName} from '../models/collections';
 import {RemoteError, type RemoteState, type RemoteStore} from './remoteStore';
 
 const PAGE_SIZE = 200;
+const PARSE_CHUNK_SIZE = 50;
 const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
 /** The Auth SDK signs out by itself after some of these, and keeps a dead token after others. */
 const DEAD_TOKEN_CODES = [
@@ -36,10 +38,17 @@ const DEAD_TOKEN_CODES = [
   'auth/user-disabled',
 ];
 
-function parseRecords(collection: CollectionName, snapshots: DocumentSnapshot[]): AnyRecord[] {
-  return snapshots.flatMap(
-    snapshot => collectionSchemas[collection].safeParse(snapshot.data()).data ?? [],
-  );
+/** Skips the documents that fail their schema. */
+async function parseRecords(
+  collection: CollectionName,
+  snapshots: DocumentSnapshot[],
+): Promise<AnyRecord[]> {
+  const schema = collectionSchemas[collection];
+  const records: AnyRecord[] = [];
+  await forEachChunk(snapshots, PARSE_CHUNK_SIZE, chunk => {
+    records.push(...chunk.flatMap(snapshot => schema.safeParse(snapshot.data()).data ?? []));
+  });
+  return records;
 }
 
 function getSyncedAtMs(snapshot: DocumentSnapshot): number {
@@ -104,7 +113,8 @@ export function createFirestoreRemote(
       }),
     async readRecord(collection, id) {
       const snapshot = await sendRequest(() => getDoc(getRecordRef(collection, id)));
-      return parseRecords(collection, [snapshot])[0];
+      const [record] = await parseRecords(collection, [snapshot]);
+      return record;
     },
     async readChanges(collection, sinceMs, handlePage) {
       // The records of one batch share a `syncedAt`, so the page cursor includes the id.
@@ -117,7 +127,7 @@ export function createFirestoreRemote(
       let documents = await readDocuments(collection, constraints);
       for (let last = documents.at(-1); last; last = documents.at(-1)) {
         await handlePage({
-          records: parseRecords(collection, documents),
+          records: await parseRecords(collection, documents),
           syncedAtMs: getSyncedAtMs(last),
         });
         documents =

@@ -25,5 +25,5 @@ test('a task completed offline appears on a second device after going online', a
   // A reconnection runs the same pull as the 30-second poll, without the wait.
   await second.setOnline(true);
 
-  expect(await second.screen.findByRole('checkbox', {name, checked: true})).toBeOnTheScreen();
+  expect(await second.screen.findByRole('checkbox', {name, checked: true})).toBeChecked();
 });

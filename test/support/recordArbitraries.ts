@@ -71,14 +71,12 @@ export function sampleRecords(
 ): AnyRecord[] {
   const schema: z.AnyZodObject = collectionSchemas[collection];
   const fields = collection === 'userBadges' ? schema : schema.omit({id: true});
-  return fc
-    .sample(createArbitrary(fields, size), {seed: 1, numRuns: count})
-    .map(
-      (record, index) =>
-        ({
-          id: collection === 'profiles' ? uid : `record-${index}`,
-          ...(record as object),
-          updatedAt: index + 1,
-        }) as AnyRecord,
-    );
+  return fc.sample(createArbitrary(fields, size), {seed: 1, numRuns: count}).map(
+    (record, index) =>
+      ({
+        id: collection === 'profiles' ? uid : `record-${index}`,
+        ...(record as object),
+        updatedAt: index + 1,
+      }) as AnyRecord,
+  );
 }
