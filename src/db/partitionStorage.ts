@@ -28,7 +28,7 @@ export function createPartitionStorage(storage: KeyValueStorage, uid: string): P
   const loaded = new Map<PartitionId, Partition | null>();
   const corruptIds = new Set<PartitionId>();
 
-  async function read(partitionIds: readonly PartitionId[]): Promise<PartitionMap> {
+  async function readPartitions(partitionIds: readonly PartitionId[]): Promise<PartitionMap> {
     const keys = partitionIds.filter(id => !loaded.has(id)).map(id => keyPrefix + id);
     const texts = new Map(keys.length > 0 ? await storage.multiGet(keys) : []);
     const partitions = new Map<PartitionId, Partition | null>();
@@ -51,9 +51,9 @@ export function createPartitionStorage(storage: KeyValueStorage, uid: string): P
   return {
     loaded,
     corruptIds,
-    read,
+    read: readPartitions,
     async load(partitionIds) {
-      for (const [partitionId, partition] of await read(partitionIds)) {
+      for (const [partitionId, partition] of await readPartitions(partitionIds)) {
         loaded.set(partitionId, partition);
       }
     },

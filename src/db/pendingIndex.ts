@@ -24,7 +24,7 @@ export function createPendingIndex(
   const key = getUserKey(uid, 'pendingPartitions');
   let cachedIds: readonly PartitionId[] | undefined;
 
-  async function list(): Promise<readonly PartitionId[]> {
+  async function listIds(): Promise<readonly PartitionId[]> {
     if (!cachedIds) {
       const text = (await storage.getItem(key)) ?? '[]';
       const storedIds = parseStoredValue(text, z.array(z.string())) as PartitionId[] | undefined;
@@ -34,8 +34,8 @@ export function createPendingIndex(
     return cachedIds;
   }
 
-  async function update(change: (ids: Set<PartitionId>) => void): Promise<void> {
-    const previousIds = await list();
+  async function updateIds(change: (ids: Set<PartitionId>) => void): Promise<void> {
+    const previousIds = await listIds();
     const ids = new Set(previousIds);
     change(ids);
     if (ids.size !== previousIds.length) {
@@ -45,15 +45,15 @@ export function createPendingIndex(
   }
 
   return {
-    list,
+    list: listIds,
     async add(partitionIds) {
       if (partitionIds.length > 0) {
-        await update(ids => partitionIds.forEach(id => ids.add(id)));
+        await updateIds(ids => partitionIds.forEach(id => ids.add(id)));
       }
     },
     async remove(partitionIds) {
       if (partitionIds.length > 0) {
-        await update(ids => partitionIds.forEach(id => ids.delete(id)));
+        await updateIds(ids => partitionIds.forEach(id => ids.delete(id)));
       }
     },
   };

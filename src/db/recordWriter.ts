@@ -8,7 +8,7 @@ import {CorruptPartitionError} from './storeErrors';
 
 /** Android stores a row over 2 MB but cannot read it back. A UTF-16 unit takes up to 3 bytes. */
 export const MAX_PARTITION_LENGTH = 600_000;
-const GROUPING_CHUNK_SIZE = 2000;
+const GROUPING_CHUNK_SIZE = 500;
 
 interface PartitionUpdate {
   partitionId: PartitionId;
@@ -77,19 +77,25 @@ export function createRecordWriter(dependencies: RecordWriterDependencies): Reco
     return {updates, corruptIds};
   }
 
+  async function saveUpdate({partitionId, previous, next, text}: PartitionUpdate): Promise<void> {
+    const weekStart = getPartitionWeek(partitionId);
+    if (weekStart && next.records !== previous?.records) {
+      await prepareWeekWrite(weekStart);
+    }
+    await partitions.save(partitionId, next, text);
+    onSave(partitionId, next);
+  }
+
   async function saveUpdates(updates: readonly PartitionUpdate[]): Promise<void> {
     const newlyPending = updates.filter(
       ({previous, next}) => hasPending(next) && !hasPending(previous),
     );
     await pendingIndex.add(newlyPending.map(update => update.partitionId));
-    for (const {partitionId, previous, next, text} of updates) {
-      const weekStart = getPartitionWeek(partitionId);
-      if (weekStart && next.records !== previous?.records) {
-        await prepareWeekWrite(weekStart);
+    await forEachChunk(updates, PARTITION_CHUNK_SIZE, async chunk => {
+      for (const update of chunk) {
+        await saveUpdate(update);
       }
-      await partitions.save(partitionId, next, text);
-      onSave(partitionId, next);
-    }
+    });
   }
 
   return {

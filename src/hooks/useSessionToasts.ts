@@ -2,7 +2,7 @@ import {useEffect, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {SyncContext} from '../contexts/SessionContext';
 import {useRequiredContext} from '../contexts/useRequiredContext';
-import {showToast} from '../lib/toast';
+import {hideToast, showToast} from '../lib/toast';
 import {useSession} from './useSession';
 
 /** Shows one toast when the server starts refusing records, however often they are retried. */
@@ -17,13 +17,15 @@ export function useRefusalToast(): void {
   }, [refusal, t]);
 }
 
-/** Says why the app has signed out, also when another device deleted the account. */
-export function useAccountDeletedToast(): void {
+/** Announces an account's deletion, and hides a toast whose action would use a closed store. */
+export function useSessionEndToast(): void {
   const {t} = useTranslation('account');
   const {endReason} = useSession();
   useEffect(() => {
     if (endReason === 'accountDeleted') {
       showToast({tone: 'info', message: t('deleteAccount.done')});
+    } else if (endReason === 'signOut') {
+      hideToast();
     }
   }, [endReason, t]);
 }

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {QueryProvider} from '../contexts/QueryProvider';
 import {useSignOutCancellation} from '../hooks/reminders/useSignOutCancellation';
 import {useSession} from '../hooks/useSession';
-import {useAccountDeletedToast} from '../hooks/useSessionToasts';
+import {useSessionEndToast} from '../hooks/useSessionToasts';
 import {LaunchScreen} from '../screens/onboarding/LaunchScreen';
 import {NavigationRoot, type NavigationRef} from './NavigationRoot';
 import {SignedInApp} from './SignedInApp';
@@ -31,7 +31,7 @@ function renderFlow(status: 'signedOut' | 'downloading' | 'needsProfile' | 'read
 export function SessionRouter({navigationRef}: {navigationRef?: NavigationRef}): ReactElement {
   const {status, user, retry} = useSession();
   useSignOutCancellation();
-  useAccountDeletedToast();
+  useSessionEndToast();
   if (status === 'loading' || status === 'failed') {
     return <LaunchScreen onRetry={status === 'failed' ? retry : undefined} />;
   }

@@ -93,7 +93,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     }
   }
 
-  async function pull(): Promise<void> {
+  async function runPull(): Promise<void> {
     const startedAt = clock.getNow();
     const onProgress = (downloadProgress: number): void => updateStatus({downloadProgress});
     await pullChanges({store, remote, cursors, onProgress});
@@ -114,7 +114,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     await restoreCorruptPartitions(store, remote);
     // Only a pull can clear a failure, because a push of nothing makes no request.
     if (scope !== 'push' || failure) {
-      await pull();
+      await runPull();
     }
   }
 

@@ -28,7 +28,7 @@ export function AccountScreen(): ReactElement {
     <Screen title={t('title')}>
       <Card className="flex-row items-center gap-3">
         <GradientTile className="h-12 w-12 rounded-full">
-          <Icon icon={Mail} color="onFill" />
+          <Icon icon={Mail} color="surface" />
         </GradientTile>
         <View className="flex-1">
           <Text variant="secondary">{t('signedInAs')}</Text>
