@@ -74,7 +74,7 @@ export function formatCalendarDate(year: number, month: number, day: number): st
     year <= MAX_YEAR &&
     date.getUTCMonth() === month - 1 &&
     date.getUTCDate() === day;
-  return isValid ? date.toISOString().slice(0, 10) : null;
+  return isValid ? `${year}-${padTwoDigits(month)}-${padTwoDigits(day)}` : null;
 }
 
 /** Returns `HH:mm`, undefined if `cell` has no time, or null if its time is invalid. */
@@ -93,9 +93,13 @@ function readTime(cell: string): string | undefined | null {
   } else if (MORNING.test(suffixText)) {
     hour %= 12;
   }
-  return `${String(hour).padStart(2, '0')}:${minuteText}`;
+  return `${padTwoDigits(hour)}:${minuteText}`;
 }
 
 function expandYear(year: number): number {
   return year < 100 ? 2000 + year : year;
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
 }

@@ -70,19 +70,29 @@ function listMonthNames(locale: string | ILocale): string[][] {
   });
 }
 
-/** Phones abbreviate differently from dayjs (`sept`, `sep`), so a unique prefix also matches. */
+/**
+ * Phones abbreviate differently from dayjs (`sept`, `sep`), so a unique prefix also matches, unless
+ * it contradicts an exact name: `mar` is not the Finnish November, `marras`.
+ */
 function findMeanings(word: string, namesByLocale: string[][][]): MonthMeanings {
-  const meanings = new Map<number, number>();
-  const hasPrefix = (names: string[]): boolean =>
-    word.length >= MIN_ABBREVIATION_LENGTH && names.some(name => name.startsWith(word));
+  const exactMeanings = listMeanings(namesByLocale, name => name === word);
+  const exactMonths = new Set(exactMeanings.map(([, month]) => month));
+  const prefixMeanings = listMeanings(
+    namesByLocale,
+    name => word.length >= MIN_ABBREVIATION_LENGTH && name.startsWith(word),
+  ).filter(([, month]) => exactMonths.size === 0 || exactMonths.has(month));
+  return new Map([...prefixMeanings, ...exactMeanings]);
+}
 
-  for (const [localeIndex, months] of namesByLocale.entries()) {
-    const exactIndex = months.findIndex(names => names.includes(word));
-    const prefixIndex = months.filter(hasPrefix).length === 1 ? months.findIndex(hasPrefix) : -1;
-    const monthIndex = exactIndex === -1 ? prefixIndex : exactIndex;
-    if (monthIndex !== -1) {
-      meanings.set(localeIndex, monthIndex + 1);
-    }
-  }
-  return meanings;
+/** Returns the locale index and month for each locale in which exactly one month matches. */
+function listMeanings(
+  namesByLocale: string[][][],
+  isMatch: (name: string) => boolean,
+): [number, number][] {
+  return namesByLocale.flatMap((months, localeIndex): [number, number][] => {
+    const [month, otherMonth] = months.flatMap((names, index) =>
+      names.some(isMatch) ? index + 1 : [],
+    );
+    return month && !otherMonth ? [[localeIndex, month]] : [];
+  });
 }

@@ -31,7 +31,7 @@ async function pickFile(app, file, buttonName: string | RegExp = 'Choose a CSV f
 async function confirmImport() {
   await pressButton(/^Import \d+ workout/);
   await screen.findByText('Your history is here');
-  await pressButton('Back');
+  await pressButton('Done');
 }
 
 async function shareFile(app, buttonName) {
@@ -109,9 +109,7 @@ describe('import', () => {
 
     await confirmImport();
 
-    await waitFor(() =>
-      expect([...app.device.storage.entries.values()].join()).toContain('"id":"first_task"'),
-    );
+    expect((await readRecords(app)).userBadges).toMatchObject([{id: 'first_task'}]);
   });
 
   test('has nothing to add from its own export', async () => {
@@ -164,7 +162,7 @@ describe('an interrupted import', () => {
 
     await pickFile(app, file, 'Finish import');
     await screen.findByText('Your history is here');
-    await pressButton('Back');
+    await pressButton('Done');
 
     expect((await readRecords(app)).dailyTasks.map(({date}) => date)).toEqual(dates);
   });

@@ -122,7 +122,7 @@ export const scenes: Scene[] = [
       await pickFile(app, readImportFixture('hevy-french.csv'));
       await startImport(app);
       await app.page.getByText('Your history is here').waitFor();
-      await app.page.getByRole('button', {name: 'Back', exact: true}).click();
+      await app.page.getByRole('button', {name: 'Done', exact: true}).click();
       await openPreview(app);
       await blockLaterWrites(app, 'fail');
       await startImport(app);

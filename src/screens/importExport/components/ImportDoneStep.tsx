@@ -3,9 +3,8 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {CelebrationIcon} from '../../../components/CelebrationIcon';
 import {EmptyState} from '../../../components/EmptyState';
-import {Check} from '../../../components/icons';
+import {CircleCheck} from '../../../components/icons';
 import type {ImportLogEntry} from '../../../models/importLog';
 import {FigureRow} from './FigureRow';
 import {StepScreen} from './StepScreen';
@@ -18,7 +17,7 @@ interface ImportDoneStepProps {
 }
 
 export function ImportDoneStep({entry, onUndo, onClose}: ImportDoneStepProps): ReactElement {
-  const {t} = useTranslation('importExport');
+  const {t} = useTranslation(['importExport', 'common']);
   const navigation = useNavigation();
 
   function openHistory(): void {
@@ -32,20 +31,26 @@ export function ImportDoneStep({entry, onUndo, onClose}: ImportDoneStepProps): R
   }
 
   return (
-    <StepScreen title={t('title')} onBack={onClose}>
+    <StepScreen
+      title={t('title')}
+      onBack={onClose}
+      footer={<Button label={t('common:actions.done')} onPress={onClose} />}>
       <Card>
-        <EmptyState
-          picture={<CelebrationIcon icon={Check} />}
-          title={t('done.title')}
-          message={t('done.message')}>
+        <EmptyState icon={CircleCheck} title={t('done.title')} message={t('done.message')}>
           <FigureRow
             counts={[
               ['workouts', entry.workoutCount],
               ['sets', entry.setCount],
             ]}
           />
-          <Button label={t('done.viewHistory')} className="mt-2" onPress={openHistory} />
-          <UndoImportButton entry={entry} onUndo={undoAndClose} />
+          <Button
+            label={t('done.viewHistory')}
+            variant="tinted"
+            size="medium"
+            className="mt-1"
+            onPress={openHistory}
+          />
+          <UndoImportButton entry={entry} size="medium" onUndo={undoAndClose} />
         </EmptyState>
       </Card>
     </StepScreen>

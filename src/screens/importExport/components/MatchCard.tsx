@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../../components/Card';
 import {ExerciseRow} from '../../../components/exercises/ExerciseRow';
 import {IconButton} from '../../../components/IconButton';
-import {X} from '../../../components/icons';
+import {Unlink} from '../../../components/icons';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
 import type {PlannedExercise} from '../../../domain/import/importPlan';
@@ -46,7 +46,7 @@ export function MatchCard({
         trailing={
           canUnmatch && (
             <IconButton
-              icon={X}
+              icon={Unlink}
               variant="plain"
               accessibilityLabel={t('matches.unmatchLabel', {name})}
               onPress={() => onUnmatch(match)}
