@@ -105,7 +105,9 @@ export function AudioPlayerProvider({children}: {children: ReactNode}): ReactEle
         article={article}
         startSeconds={startSeconds}
         onBuffer={({isBuffering}) => updateTrack({isBuffering})}
-        onPlaybackStateChanged={({isPlaying}) => updateTrack({isPlaying})}
+        onPlaybackStateChanged={({isPlaying}) =>
+          updateTrack(isPlaying ? {isPlaying, isBuffering: false} : {isPlaying})
+        }
         onProgress={({currentTime}) => {
           updateTrack({positionSeconds: currentTime});
           if (Math.abs(currentTime - getResumeSeconds(article.id)) >= SAVE_INTERVAL_SECONDS) {

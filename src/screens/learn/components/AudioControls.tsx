@@ -7,10 +7,10 @@ import {IconButton} from '../../../components/IconButton';
 import {RotateCcw, RotateCw} from '../../../components/icons';
 import {Text} from '../../../components/Text';
 import {useAudioPlayer} from '../../../hooks/learn/AudioPlayerContext';
+import {formatClockTime} from '../../../i18n/formatClockTime';
 import type {Article} from '../../../models/article';
 import {FLOATING_SHADOW} from '../../../themes/palettes';
 import {useTheme} from '../../../themes/useTheme';
-import {formatPlaybackTime} from '../formatPlaybackTime';
 import {PlaybackCaption} from './PlaybackCaption';
 import {PlayButton} from './PlayButton';
 
@@ -71,7 +71,7 @@ function Scrubber({positionSeconds, durationSeconds, onSeek}: ScrubberProps): Re
   return (
     <View className="flex-row items-center gap-2">
       <Text variant="secondary" maxFontSizeMultiplier={1.4} style={styles.time}>
-        {formatPlaybackTime(shownSeconds)}
+        {formatClockTime(shownSeconds)}
       </Text>
       <Slider
         accessibilityLabel={t('player.position')}
@@ -93,7 +93,7 @@ function Scrubber({positionSeconds, durationSeconds, onSeek}: ScrubberProps): Re
         style={styles.slider}
       />
       <Text variant="secondary" maxFontSizeMultiplier={1.4} style={styles.time}>
-        {formatPlaybackTime(durationSeconds)}
+        {formatClockTime(durationSeconds)}
       </Text>
     </View>
   );

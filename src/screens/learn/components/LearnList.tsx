@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {useTabBarClearance} from '../../../components/TabScreen';
 import {useArticles} from '../../../hooks/learn/useArticles';
@@ -17,6 +17,7 @@ export function LearnList(): ReactElement {
   const {articles, status, retry} = useArticles();
   const [filter, setFilter] = useState<ArticleTopic | 'all'>('all');
   const paddingBottom = useTabBarClearance();
+  const visibleArticles = articles.filter(article => filter === 'all' || article.topic === filter);
   return (
     <View className="-mt-1 flex-1 gap-1.5">
       <ChipRow>
@@ -32,18 +33,21 @@ export function LearnList(): ReactElement {
         ))}
       </ChipRow>
       <View className="flex-1 overflow-hidden rounded-t-card">
-        {/* The key returns the list to its top when the filter changes. */}
-        <FlashList
-          key={filter}
-          data={articles.filter(article => filter === 'all' || article.topic === filter)}
-          keyExtractor={article => article.id}
-          renderItem={({item}) => <ArticleRow article={item} />}
-          ListEmptyComponent={
+        {visibleArticles.length === 0 ? (
+          <ScrollView contentContainerStyle={{paddingBottom}}>
             <ArticlesPlaceholder status={status} emptyReason="noArticles" onRetry={retry} />
-          }
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={{paddingBottom}}
-        />
+          </ScrollView>
+        ) : (
+          // The key returns the list to its top when the filter changes.
+          <FlashList
+            key={filter}
+            data={visibleArticles}
+            keyExtractor={article => article.id}
+            renderItem={({item}) => <ArticleRow article={item} />}
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={{paddingBottom}}
+          />
+        )}
       </View>
     </View>
   );

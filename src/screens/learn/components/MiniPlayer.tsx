@@ -7,9 +7,9 @@ import {IconButton} from '../../../components/IconButton';
 import {X} from '../../../components/icons';
 import {Text} from '../../../components/Text';
 import {useAudioPlayer} from '../../../hooks/learn/AudioPlayerContext';
+import {formatClockTime} from '../../../i18n/formatClockTime';
 import type {RootStackParamList} from '../../../navigation/types';
 import {FLOATING_SHADOW} from '../../../themes/palettes';
-import {formatPlaybackTime} from '../formatPlaybackTime';
 import {PlaybackCaption} from './PlaybackCaption';
 import {PlayButton} from './PlayButton';
 
@@ -42,8 +42,8 @@ export function MiniPlayer(): ReactElement | null {
         <PlaybackCaption
           status={status}
           text={t('player.progress', {
-            position: formatPlaybackTime(positionSeconds),
-            duration: formatPlaybackTime(article.audioSeconds),
+            position: formatClockTime(positionSeconds),
+            duration: formatClockTime(article.audioSeconds),
           })}
         />
       </Pressable>

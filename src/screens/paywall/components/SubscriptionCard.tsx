@@ -84,7 +84,7 @@ function SubscriptionDetails({entitlement}: {entitlement: Entitlement}): ReactEl
 
 function DetailRow({label, value}: {label: string; value: string}): ReactElement {
   return (
-    <View accessible className="flex-row flex-wrap justify-between gap-x-3 py-2.5">
+    <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-3 py-2.5">
       <Text color="textSecondary">{label}</Text>
       <Text variant="rowTitle">{value}</Text>
     </View>
