@@ -6,6 +6,8 @@ import type {RecordChanges} from '../models/collections';
 import type {DailyTask} from '../models/dailyTask';
 
 const SCHEDULE_COUNT = 1000;
+const TEST_TIMEOUT_MS = 600_000;
+const MAX_COMMIT_LAG_MS = 60_000;
 const HOUR_MS = 60 * 60 * 1000;
 const TASK_DATES: Record<string, string> = {
   today: TEST_DATE,
@@ -19,6 +21,8 @@ const editArbitrary = fc.record({
   type: fc.constant('edit' as const),
   id: fc.constantFrom(...Object.keys(TASK_DATES), 'workoutTask'),
   kind: fc.constantFrom('log', 'skip', 'delete'),
+  /** True delays the edit until the device's next write request is in flight. */
+  isDuringPush: fc.constantFrom(false, false, true),
 });
 const syncArbitrary = fc.record({
   type: fc.constant('sync' as const),
@@ -58,24 +62,24 @@ class Simulation {
 
   async runSchedule(steps: Step[]) {
     await Promise.all(this.nodes.map(node => node.device.restart()));
+    let lagMs = 0;
     for (const [stepIndex, step] of steps.entries()) {
-      if (step.elapsedMs > 0) {
-        // Commits lag by less than a minute: at most one advance of the clock.
-        await Promise.all(this.nodes.map(node => node.runningSync));
-        this.server.commitLateWrites();
+      lagMs += step.elapsedMs;
+      if (lagMs >= MAX_COMMIT_LAG_MS) {
+        await this.finishRequests();
+        lagMs = step.elapsedMs;
       }
-      await this.runStep(step, stepIndex);
       this.server.nowMs += step.elapsedMs;
+      await this.runStep(step, stepIndex);
     }
   }
 
   /** Removes every fault, and lets each device push and then pull. */
   async settle() {
-    await Promise.all(this.nodes.map(node => node.runningSync));
-    this.server.commitLateWrites();
+    await this.finishRequests();
     this.server.isRefused = () => false;
     for (const node of this.nodes) {
-      Object.assign(node, {faults: [], remainingWriteCount: Infinity});
+      Object.assign(node, {faults: [], concurrentEdits: [], remainingWriteCount: Infinity});
       node.device.clockOffsetMs = 0;
       node.device.connectivity.setOnline(true);
       await node.device.restart();
@@ -84,14 +88,23 @@ class Simulation {
     await Promise.all(this.nodes.map(node => node.device.sync()));
   }
 
+  private async finishRequests() {
+    await Promise.all(this.nodes.map(node => node.runningSync));
+    this.server.commitLateWrites();
+  }
+
   private createNode() {
-    const remote = this.server.connect(() =>
-      node.remainingWriteCount < 0 ? 'lostRequest' : node.faults.shift(),
-    );
+    const remote = this.server.connect(async method => {
+      if (method === 'writeRecords') {
+        await node.concurrentEdits.shift()?.();
+      }
+      return node.remainingWriteCount < 0 ? 'lostRequest' : node.faults.shift();
+    });
     const device = new SyncDevice({remote, getTrueTimeMs: () => this.server.nowMs});
     const node = {
       device,
       faults: [] as (NetworkFault | undefined)[],
+      concurrentEdits: [] as (() => Promise<unknown>)[],
       remainingWriteCount: Infinity,
       runningSync: Promise.resolve(),
     };
@@ -126,10 +139,12 @@ class Simulation {
       await device.restart();
     }
     if (action.type === 'edit') {
-      await device.write(createEdit(action.id, action.kind, stepIndex)).then(
-        () => (this.edits.get(stepIndex)!.isAcknowledged = true),
-        error => expect(error.message).toBe('The process has ended'),
-      );
+      const writeEdit = () =>
+        device.write(createEdit(action.id, action.kind, stepIndex)).then(
+          () => (this.edits.get(stepIndex)!.isAcknowledged = true),
+          error => expect(error.message).toBe('The process has ended'),
+        );
+      await (action.isDuringPush ? node.concurrentEdits.push(writeEdit) : writeEdit());
     } else if (action.type === 'sync') {
       node.faults = [...action.faults];
       node.runningSync = device.sync();
@@ -182,8 +197,9 @@ async function expectConvergence({server, nodes}: Simulation) {
 /** Returns the acknowledged edits that the server's final copy neither is nor rightly replaces. */
 function findLostEdits({server, edits}: Simulation) {
   const isRestamped = (edit: StoredEdit) => edit.record.updatedAt > edit.trueTimeMs + 24 * HOUR_MS;
-  return [...edits.values()].filter(edit => {
-    const {id, position, startedAt, updatedAt} = edit.record;
+  const editsInOrder = [...edits.values()];
+  return editsInOrder.filter((edit, editIndex) => {
+    const {id, startedAt, updatedAt} = edit.record;
     const winner = [...server.rows.values()].find(row => row.record.id === id)?.record as
       DailyTask | undefined;
     if (!edit.isAcknowledged || !winner) {
@@ -193,26 +209,30 @@ function findLostEdits({server, edits}: Simulation) {
       return startedAt !== undefined;
     }
     // A future stamp is replaced, so its edit counts from the true time at which it was made.
-    const laterRestampedEdits = [...edits.values()].filter(
-      other => other.record.id === id && other.record.position >= position && isRestamped(other),
-    );
+    const laterRestampedEdits = editsInOrder
+      .slice(editIndex)
+      .filter(other => other.record.id === id && isRestamped(other));
     return (
       winner.updatedAt < Math.min(updatedAt, ...laterRestampedEdits.map(other => other.trueTimeMs))
     );
   });
 }
 
-test(`three devices converge and lose no acknowledged edit in ${SCHEDULE_COUNT} schedules`, async () => {
-  const schedules = fc.array(stepArbitrary, {minLength: 20, maxLength: 50});
-  const property = fc.asyncProperty(schedules, async steps => {
-    const simulation = new Simulation();
-    await simulation.runSchedule(steps);
-    await simulation.settle();
+test(
+  `three devices converge and lose no acknowledged edit in ${SCHEDULE_COUNT} schedules`,
+  async () => {
+    const schedules = fc.array(stepArbitrary, {minLength: 20, maxLength: 50});
+    const property = fc.asyncProperty(schedules, async steps => {
+      const simulation = new Simulation();
+      await simulation.runSchedule(steps);
+      await simulation.settle();
 
-    await expectConvergence(simulation);
-    expect(findLostEdits(simulation)).toEqual([]);
-    await Promise.all(simulation.nodes.map(node => node.device.store.close()));
-  });
+      await expectConvergence(simulation);
+      expect(findLostEdits(simulation)).toEqual([]);
+      await Promise.all(simulation.nodes.map(node => node.device.store.close()));
+    });
 
-  await fc.assert(property, {seed: 20270107, numRuns: SCHEDULE_COUNT});
-});
+    await fc.assert(property, {seed: 20270107, numRuns: SCHEDULE_COUNT});
+  },
+  TEST_TIMEOUT_MS,
+);

@@ -34,7 +34,9 @@ export class FakeSyncServer {
 
   /** Returns a client. `getFault` is called before each of its requests, with the method name. */
   connect(
-    getFault: (method: keyof RemoteStore) => NetworkFault | undefined | Promise<undefined>,
+    getFault: (
+      method: keyof RemoteStore,
+    ) => NetworkFault | undefined | Promise<NetworkFault | undefined>,
   ): RemoteStore {
     const send = async <T>(
       method: keyof RemoteStore,

@@ -1,3 +1,4 @@
+import {seedUser} from '../../../dev/seed/seedUser';
 import type {PreviewApp} from '../support/PreviewApp';
 import type {Scene} from '../support/scene';
 
@@ -83,9 +84,12 @@ export const scenes: Scene[] = [
   },
   {
     name: 'history-download',
-    user: {historyWeekCount: 20},
-    beforeSignIn: app => app.holdRequests(/dailyTasks.*startAt/),
-    prepare: app => app.page.getByText(/^[1-9]\d%$/).waitFor(),
+    async prepare(app) {
+      // Only the pages after the first have a `startAt` cursor.
+      await app.holdRequests(/dailyTasks.*startAt/);
+      await app.signIn(await seedUser({historyWeekCount: 20}, {today: app.today}));
+      await app.page.getByText(/^[1-9]\d%$/).waitFor();
+    },
   },
   createFirstDownloadScene('first-download', 'holdRequests', 'Getting things ready'),
   createFirstDownloadScene('first-download-failed', 'failRequests', 'Try again.'),
