@@ -41,10 +41,15 @@ export function getChange(points: readonly ChartPoint[]): number | undefined {
 
 /** Returns the mean of each week that has a point, dated at its Monday. `points` are in date order. */
 export function getWeeklyMeans(points: readonly ChartPoint[]): ChartPoint[] {
-  const valuesByWeek = new Map<string, number[]>();
+  const weeks: {date: string; endDate: string; values: number[]}[] = [];
   for (const {date, value} of points) {
-    const weekStart = getWeekStart(date);
-    valuesByWeek.set(weekStart, [...(valuesByWeek.get(weekStart) ?? []), value]);
+    const lastWeek = weeks.at(-1);
+    if (lastWeek && date <= lastWeek.endDate) {
+      lastWeek.values.push(value);
+    } else {
+      const weekStart = getWeekStart(date);
+      weeks.push({date: weekStart, endDate: addDays(weekStart, 6), values: [value]});
+    }
   }
-  return Array.from(valuesByWeek, ([date, values]) => ({date, value: getMean(values)}));
+  return weeks.map(({date, values}) => ({date, value: getMean(values)}));
 }

@@ -71,6 +71,14 @@ export const scenes: Scene[] = [
     afterResize: scrollToHeading('Weekly completion'),
   },
   {name: 'recovery', prepare: openProgressWithHistory, afterResize: scrollToHeading('Sleep trend')},
+  {
+    name: 'recovery-year',
+    async prepare(app) {
+      await openProgressWithHistory(app);
+      await app.page.getByRole('tab', {name: '1 year'}).click();
+    },
+    afterResize: scrollToHeading('Recovery trend'),
+  },
   {name: 'badges', prepare: openProgressWithHistory, afterResize: scrollToHeading('BMI trend')},
   {
     name: 'exercise-sheet',
