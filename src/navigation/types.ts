@@ -21,7 +21,7 @@ export type RootStackParamList = {
   WorkoutSummary: {date: string; groupId: string};
   History: undefined;
   ExerciseHistory: {exerciseId: string};
-  ExerciseDetail: {exerciseId: string};
+  ExerciseGuide: {exerciseId: string};
   CustomExerciseEditor: {exerciseId?: string; name?: string} | undefined;
   WorkoutEditor: {workoutId?: string} | undefined;
   RoutineDetail: {routineId: string};

@@ -54,7 +54,7 @@ export function TaskMenu({
     exercise && {
       label: t('menu.howTo'),
       icon: Info,
-      onPress: () => navigation.navigate('ExerciseDetail', {exerciseId: exercise.id}),
+      onPress: () => navigation.navigate('ExerciseGuide', {exerciseId: exercise.id}),
     },
     !isFuture &&
       isPlanned && {

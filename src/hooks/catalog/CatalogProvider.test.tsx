@@ -18,7 +18,7 @@ test('stores the exercises and free plans after sign-in, for a restart offline',
   await app.setOnline(false);
   await app.restart();
   await app.waitForTabs();
-  await app.navigate('ExerciseDetail', {exerciseId: 'push_up'});
+  await app.navigate('ExerciseGuide', {exerciseId: 'push_up'});
 
   expect(await screen.findByText('How to do it')).toBeOnTheScreen();
 });
@@ -31,7 +31,7 @@ test('offers to try again after the download fails', async () => {
       : undefined,
   );
   const app = await renderSignedInApp({}, device);
-  await app.navigate('ExerciseDetail', {exerciseId: 'push_up'});
+  await app.navigate('ExerciseGuide', {exerciseId: 'push_up'});
   const retryButton = await screen.findByRole('button', {name: 'Try again'});
 
   removeHandler();

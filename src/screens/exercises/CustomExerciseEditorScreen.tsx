@@ -42,7 +42,7 @@ export function CustomExerciseEditorScreen({
       allowLeaving();
       // The screen below is the page of the deleted exercise, so it closes too.
       const previousRouteName = navigation.getState().routes.at(-2)?.name;
-      navigation.pop(previousRouteName === 'ExerciseDetail' ? 2 : 1);
+      navigation.pop(previousRouteName === 'ExerciseGuide' ? 2 : 1);
     }
   }
 

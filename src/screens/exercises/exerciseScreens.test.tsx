@@ -13,7 +13,7 @@ function saveName(name: string) {
 test('shows the demonstration, steps, cues, mistakes and muscles of an exercise', async () => {
   const app = await renderOfflineApp();
 
-  await app.navigate('ExerciseDetail', {exerciseId: 'push_up'});
+  await app.navigate('ExerciseGuide', {exerciseId: 'push_up'});
 
   expect(await screen.findByLabelText('Demonstration of Push-up')).toBeOnTheScreen();
   expect(screen.getByText('Push the floor away until your arms are straight.')).toBeOnTheScreen();
@@ -25,7 +25,7 @@ test('shows the demonstration, steps, cues, mistakes and muscles of an exercise'
 test('explains that an exercise was removed', async () => {
   const app = await renderOfflineApp();
 
-  await app.navigate('ExerciseDetail', {exerciseId: 'removed'});
+  await app.navigate('ExerciseGuide', {exerciseId: 'removed'});
 
   expect(await screen.findByText('This exercise was removed')).toBeOnTheScreen();
 });
@@ -69,7 +69,7 @@ test('keeps the form open if storage fails', async () => {
 
 test('shows the new name of a custom exercise on its page', async () => {
   const app = await renderOfflineApp(SLED_PUSH_SEED);
-  await app.navigate('ExerciseDetail', {exerciseId: 'sled_push'});
+  await app.navigate('ExerciseGuide', {exerciseId: 'sled_push'});
   fireEvent.press(await screen.findByLabelText('Edit exercise'));
 
   saveName('Sled drag');
@@ -79,7 +79,7 @@ test('shows the new name of a custom exercise on its page', async () => {
 
 test('closes the page of a custom exercise after deleting it', async () => {
   const app = await renderOfflineApp(SLED_PUSH_SEED);
-  await app.navigate('ExerciseDetail', {exerciseId: 'sled_push'});
+  await app.navigate('ExerciseGuide', {exerciseId: 'sled_push'});
   fireEvent.press(await screen.findByLabelText('Edit exercise'));
 
   fireEvent.press(await screen.findByLabelText('Delete exercise'));

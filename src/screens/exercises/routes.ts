@@ -2,8 +2,8 @@ import type {StackRoute} from '../../navigation/types';
 
 export const exercisesRoutes: StackRoute[] = [
   {
-    name: 'ExerciseDetail',
-    getComponent: () => require('./ExerciseDetailScreen').ExerciseDetailScreen,
+    name: 'ExerciseGuide',
+    getComponent: () => require('./ExerciseGuideScreen').ExerciseGuideScreen,
   },
   {
     name: 'CustomExerciseEditor',

@@ -8,7 +8,7 @@ import {useReportedWrite} from '../../hooks/store/useReportedWrite';
 import {APPEARANCE_MODES} from '../../themes/appearance';
 import {THEME_NAMES} from '../../themes/palettes';
 import {useTheme} from '../../themes/useTheme';
-import {ThemeOption} from './components/ThemeOption';
+import {ThemeSwatch} from './components/ThemeSwatch';
 
 export function AppearanceScreen(): ReactElement {
   const {t} = useTranslation('profile');
@@ -28,7 +28,7 @@ export function AppearanceScreen(): ReactElement {
       <Card title={t('appearance.theme')} className="gap-2.5">
         <View role="radiogroup" className="flex-row flex-wrap gap-[7px]">
           {THEME_NAMES.map(themeName => (
-            <ThemeOption
+            <ThemeSwatch
               key={themeName}
               themeName={themeName}
               isSelected={themeName === appearance.themeName}

@@ -6,7 +6,7 @@ const EXERCISE_QUERY = /"collectionId":"exercises"/;
 const SLED_PUSH_USER = {records: {customExercises: [createSledPush()]}};
 
 async function openExercise(app: PreviewApp, exerciseId: string, expectedText: string) {
-  await app.navigate('ExerciseDetail', {exerciseId});
+  await app.navigate('ExerciseGuide', {exerciseId});
   await app.page.getByText(expectedText).waitFor();
 }
 

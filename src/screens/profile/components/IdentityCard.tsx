@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {GradientTile} from '../../../components/gradients';
-import {GradientText} from '../../../components/GradientText';
+import {AccentText} from '../../../components/AccentText';
 import {Icon} from '../../../components/Icon';
 import {UserRound} from '../../../components/icons';
 import {Text} from '../../../components/Text';
@@ -33,7 +33,7 @@ export function IdentityCard(): ReactElement {
           )}
         </GradientTile>
         <View className="flex-1">
-          <GradientText numberOfLines={2}>{displayName ?? t('identity.noName')}</GradientText>
+          <AccentText numberOfLines={2}>{displayName ?? t('identity.noName')}</AccentText>
           <Text variant="secondary">{`${t(`common:experience.${experience}`)} · ${syncLabel}`}</Text>
         </View>
         <Button

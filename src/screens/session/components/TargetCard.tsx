@@ -48,7 +48,7 @@ export const TargetCard = memo(function TargetCardContent({
             label={t('howTo')}
             variant="surface"
             size="small"
-            onPress={() => navigation.navigate('ExerciseDetail', {exerciseId: exercise.id})}
+            onPress={() => navigation.navigate('ExerciseGuide', {exerciseId: exercise.id})}
           />
         </ExerciseDemo>
       )}

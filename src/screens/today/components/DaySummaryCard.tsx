@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
-import {GradientText} from '../../../components/GradientText';
+import {AccentText} from '../../../components/AccentText';
 import {ProgressRing} from '../../../components/ProgressRing';
 import {Text} from '../../../components/Text';
 import type {DayPlan, PlanContext} from '../../../domain/dayPlan';
@@ -31,7 +31,7 @@ export function DaySummaryCard({plan, context, onSelectDate}: DaySummaryCardProp
             {headline}
             {name !== undefined && (
               <>
-                , <GradientText>{name}</GradientText>
+                , <AccentText>{name}</AccentText>
               </>
             )}
           </Text>

@@ -8,7 +8,7 @@ import {Text, type TextProps} from './Text';
 const SEPARABLE_TEXT_PATTERN = /^[\u0020-\u024F\u0370-\u0482]+$/;
 
 /** Colours each character along the accent gradient, so that it wraps and nests like any text. */
-export function GradientText({
+export function AccentText({
   children,
   variant = 'headline',
   ...textProps

@@ -13,10 +13,10 @@ import {MusclesCard} from './components/MusclesCard';
 import {StepsCard} from './components/StepsCard';
 import {TipCard} from './components/TipCard';
 
-export function ExerciseDetailScreen({
+export function ExerciseGuideScreen({
   navigation,
   route,
-}: RootScreenProps<'ExerciseDetail'>): ReactElement {
+}: RootScreenProps<'ExerciseGuide'>): ReactElement {
   const {exerciseId} = route.params;
   const {t} = useTranslation('exercises');
   const exercise = useExercises().exerciseMap.get(exerciseId);

@@ -8,14 +8,14 @@ import {Text} from '../../../components/Text';
 import {getPalette, type ThemeName} from '../../../themes/palettes';
 import {useTheme} from '../../../themes/useTheme';
 
-interface ThemeOptionProps {
+interface ThemeSwatchProps {
   themeName: ThemeName;
   isSelected: boolean;
   onPress(): void;
 }
 
 /** A miniature of the Today screen in the colours of `themeName`. */
-export function ThemeOption({themeName, isSelected, onPress}: ThemeOptionProps): ReactElement {
+export function ThemeSwatch({themeName, isSelected, onPress}: ThemeSwatchProps): ReactElement {
   const {t} = useTranslation('profile');
   const {colors, backgroundGradient} = getPalette(themeName, useTheme().colorScheme);
   return (
