@@ -39,7 +39,7 @@ export function SegmentedControl<T extends string | number>({
             aria-label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className="flex-auto px-0.5 py-1 active:opacity-70">
+            className="shrink grow px-0.5 py-1 active:opacity-70">
             <View
               className={`min-h-[38px] grow items-center justify-center rounded-control px-2 ${isSelected ? selectedClass : ''}`}>
               <Text

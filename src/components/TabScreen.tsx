@@ -2,10 +2,17 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useScrollToTop} from '@react-navigation/native';
 import {useContext, useRef, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {ScreenFrame} from './ScreenFrame';
 import {Text} from './Text';
 
 const CARD_GAP = 10;
+const MIN_TAB_BAR_OFFSET = 12;
+
+/** Returns the distance from the tab bar to the bottom of the screen. */
+export function useTabBarOffset(): number {
+  return Math.max(useSafeAreaInsets().bottom, MIN_TAB_BAR_OFFSET);
+}
 
 /** Returns the bottom padding that keeps content clear of the tab bar and the docked bars. */
 export function useTabBarClearance(): number {
@@ -33,6 +40,9 @@ export function TabScreen({
   children,
 }: TabScreenProps): ReactElement {
   const clearance = useTabBarClearance();
+  const tabBarOffset = useTabBarOffset();
+  // The bar has no height while the keyboard hides it.
+  const clippedHeight = Math.min(tabBarOffset, clearance - CARD_GAP);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
   return (
@@ -51,19 +61,24 @@ export function TabScreen({
         {actions}
       </View>
       {header ? <View className="px-2.5 pb-2.5">{header}</View> : null}
-      <View className="mx-2.5 flex-1 overflow-hidden rounded-t-card">
-        {isScrollable ? (
-          <ScrollView
-            ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
-            showsVerticalScrollIndicator={false}>
-            <View className="gap-2.5" style={{paddingBottom: clearance}}>
-              {children}
-            </View>
-          </ScrollView>
-        ) : (
-          <View className="flex-1 gap-2.5">{children}</View>
-        )}
+      {/* Content is laid out to the bottom of the screen, and clipped where the tab bar ends. */}
+      <View
+        className="mx-2.5 flex-1 overflow-hidden rounded-b-[32px] rounded-t-card"
+        style={{marginBottom: clippedHeight}}>
+        <View className="flex-1" style={{marginBottom: -clippedHeight}}>
+          {isScrollable ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              showsVerticalScrollIndicator={false}>
+              <View className="gap-2.5" style={{paddingBottom: clearance}}>
+                {children}
+              </View>
+            </ScrollView>
+          ) : (
+            <View className="flex-1 gap-2.5">{children}</View>
+          )}
+        </View>
       </View>
     </ScreenFrame>
   );

@@ -8,6 +8,7 @@ import {Pressable, View} from 'react-native';
 import {Dock} from '../components/Dock';
 import {Icon} from '../components/Icon';
 import {ChartLine, Dumbbell, ListChecks, MessageCircle, UserRound} from '../components/icons';
+import {useTabBarOffset} from '../components/TabScreen';
 import {Text} from '../components/Text';
 import {useIsKeyboardVisible} from '../components/useIsKeyboardVisible';
 import {FLOATING_SHADOW} from '../themes/palettes';
@@ -22,9 +23,10 @@ const TAB_ICONS = {
   Profile: UserRound,
 };
 
-export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps): ReactElement {
+export function FloatingTabBar({state, navigation}: BottomTabBarProps): ReactElement {
   const {t} = useTranslation();
   const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
+  const bottomOffset = useTabBarOffset();
   const isKeyboardVisible = useIsKeyboardVisible();
 
   function selectTab(route: (typeof state.routes)[number]): void {
@@ -40,10 +42,7 @@ export function FloatingTabBar({state, navigation, insets}: BottomTabBarProps): 
       onLayout={event => setTabBarHeight?.(event.nativeEvent.layout.height)}
       className="absolute inset-x-0 bottom-0">
       {!isKeyboardVisible && (
-        <View
-          pointerEvents="box-none"
-          className="gap-2 px-4"
-          style={{paddingBottom: Math.max(insets.bottom, 12)}}>
+        <View pointerEvents="box-none" className="gap-2 px-4" style={{paddingBottom: bottomOffset}}>
           <Dock />
           <View
             role="tablist"

@@ -25,6 +25,13 @@ export function CredentialsCard({
   const {t} = useTranslation('onboarding');
   const {errors, isSubmitting} = useFormState({control: form.control});
   const hasPassword = passwordKind !== 'none';
+
+  function submitFromKeyboard(): void {
+    if (!isSubmitting) {
+      submitForm();
+    }
+  }
+
   return (
     <Card className="gap-3">
       <FormField
@@ -38,7 +45,7 @@ export function CredentialsCard({
         autoCorrect={false}
         enterKeyHint={hasPassword ? 'next' : 'send'}
         submitBehavior="submit"
-        onSubmitEditing={() => (hasPassword ? form.setFocus('password') : submitForm())}
+        onSubmitEditing={() => (hasPassword ? form.setFocus('password') : submitFromKeyboard())}
       />
       {hasPassword && (
         <PasswordField
@@ -52,7 +59,7 @@ export function CredentialsCard({
           }
           autoComplete={passwordKind === 'new' ? 'new-password' : 'current-password'}
           enterKeyHint="go"
-          onSubmitEditing={() => submitForm()}
+          onSubmitEditing={submitFromKeyboard}
         />
       )}
       {errors.root?.message !== undefined && <FieldError message={errors.root.message} />}

@@ -6,6 +6,7 @@ import {View} from 'react-native';
 import {z} from 'zod/v3';
 import {Button} from '../../../components/Button';
 import {Field} from '../../../components/Field';
+import {useSheetDiscardGuard} from '../../../components/Sheet';
 import {SwitchRow} from '../../../components/SwitchRow';
 import {Text} from '../../../components/Text';
 import {WeekdayToggles} from '../../../components/WeekdayToggles';
@@ -42,6 +43,8 @@ export function SlotForm({weekdays, editedSlot, onDone}: SlotFormProps): ReactEl
   const {field: time} = useController({control, name: 'time'});
   const {field: days} = useController({control, name: 'weekdays'});
   const {field: enabled} = useController({control, name: 'enabled'});
+
+  useSheetDiscardGuard(formState.isDirty);
 
   async function closeAfter(write: Promise<boolean>): Promise<void> {
     if (await write) {
