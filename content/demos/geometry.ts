@@ -1,5 +1,5 @@
 import type {Demo} from './demo';
-import {createShapes, getBounds, getPoints} from './render/scene';
+import {createShapes} from './render/scene';
 import {getLimbs} from './rig/interpolatePose';
 import type {Limb} from './rig/pose';
 import type {Skeleton} from './rig/skeleton';
@@ -54,8 +54,11 @@ export function getMaxSlideDistance(demo: Demo): number {
 
 /** Returns how far in centimetres the figure's or the equipment's surface sinks below the floor. */
 export function getMaxFloorPenetration(demo: Demo): number {
-  return Math.max(
-    0,
-    ...sampleFrames(demo).map(frame => -getBounds(getPoints(createShapes(demo, frame, []))).min[1]),
-  );
+  let lowestY = 0;
+  for (const shape of sampleFrames(demo).flatMap(frame => createShapes(demo, frame, []))) {
+    for (const ring of shape.rings) {
+      lowestY = ring.reduce((lowest, point) => (point[1] < lowest ? point[1] : lowest), lowestY);
+    }
+  }
+  return -lowestY;
 }

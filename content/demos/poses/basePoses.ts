@@ -128,7 +128,8 @@ export function createHold(start: Pose, changes: Partial<Pose>): Keyframe[] {
 /** Returns the keyframes of a static position with visible breathing. */
 export function createBreathing(pose: Pose): Keyframe[] {
   const [x, y, z] = pose.hip;
-  return createRepetition(pose, {hip: [x, y + 0.6, z], headBend: (pose.headBend ?? 0) - 4}, 700);
+  const inhaled: Pose = {...pose, hip: [x, y + 0.6, z], headBend: (pose.headBend ?? 0) - 4};
+  return [pose, inhaled].map(keyframe => ({...keyframe, moveMs: 320, holdMs: 900}));
 }
 
 /** Returns `pose` with its left and right sides exchanged. */

@@ -147,6 +147,13 @@ export const SHOULDER_DEMOS: DemoMap = {
     ),
     camera: {yaw: 10, pitch: 18},
   },
+  prone_t_raise: {
+    keyframes: createRepetition(
+      {...PRONE, arms: bendLimb(-90, -90, 82)},
+      {spineBend: -8, arms: bendLimb(-90, -90, 112)},
+    ),
+    camera: {yaw: 72, pitch: 20},
+  },
   dumbbell_reverse_fly: {
     keyframes: createArmRepetition(
       {...BENT_OVER, torso: 22},

@@ -23,15 +23,17 @@ export interface Shape {
 export type Radii = readonly [front: number, back: number, side: number];
 
 const RING_VERTEX_COUNT = 32;
+const UNIT_CIRCLE = Array.from({length: RING_VERTEX_COUNT}, (_, index) => {
+  const angle = (2 * Math.PI * index) / RING_VERTEX_COUNT;
+  return {cosine: Math.cos(angle), sine: Math.sin(angle)};
+});
 const CAP_ANGLES = [90, 68, 45, 22];
 
 /** Returns an egg-shaped ring that starts in the `front` direction. */
 export function createRing(center: Vector, front: Vector, side: Vector, radii: Radii): Vector[] {
-  return Array.from({length: RING_VERTEX_COUNT}, (_, index) => {
-    const angle = (2 * Math.PI * index) / RING_VERTEX_COUNT;
-    const cosine = Math.cos(angle);
-    const point = movePoint(center, front, cosine * (cosine > 0 ? radii[0] : radii[1]));
-    return movePoint(point, side, Math.sin(angle) * radii[2]);
+  return UNIT_CIRCLE.map(({cosine, sine}) => {
+    const frontDistance = cosine * (cosine > 0 ? radii[0] : radii[1]);
+    return movePoint(movePoint(center, front, frontDistance), side, sine * radii[2]);
   });
 }
 

@@ -27,7 +27,11 @@ export function scaleVector(vector: Vector, factor: number): Vector {
 
 /** Returns `origin + direction * distance`. */
 export function movePoint(origin: Vector, direction: Vector, distance: number): Vector {
-  return addVectors(origin, scaleVector(direction, distance));
+  return [
+    origin[0] + direction[0] * distance,
+    origin[1] + direction[1] * distance,
+    origin[2] + direction[2] * distance,
+  ];
 }
 
 export function getDotProduct(a: Vector, b: Vector): number {
