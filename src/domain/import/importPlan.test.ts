@@ -204,34 +204,11 @@ describe("Tickset's own CSV", () => {
   });
 
   test('reads back the fields of a task', () => {
-    const {
-      id,
-      date,
-      exerciseId,
-      workoutId,
-      workoutTaskId,
-      workoutName,
-      effort,
-      note,
-      setLogs,
-      startedAt,
-      completedAt,
-    } = task;
+    const derivedField = /^(updatedAt|target|progressionKey|actual\w+)$/;
+    const exportedFields = Object.entries(task).filter(([field]) => !derivedField.test(field));
 
     expect(convertCsv(formatWorkoutCsv([task], 'imperial')).dailyTasks).toMatchObject([
-      {
-        id,
-        date,
-        exerciseId,
-        workoutId,
-        workoutTaskId,
-        workoutName,
-        effort,
-        note,
-        setLogs,
-        startedAt,
-        completedAt,
-      },
+      Object.fromEntries(exportedFields),
     ]);
   });
 

@@ -1,10 +1,12 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {collection, getDocs} from 'firebase/firestore/lite';
+import {getOwnerFirestore} from '../../../dev/seed/accounts';
 import {
   createHevyCsv,
   createStrongCsv,
   readImportFixture,
 } from '../../../test/support/importFixtures';
-import {renderOfflineApp} from '../../../test/support/renderApp';
+import {renderOfflineApp, renderSignedInApp} from '../../../test/support/renderApp';
 import {TestDevice} from '../../../test/support/TestDevice';
 import {parseBackup} from '../../domain/import/backup';
 // The route loads the screen on demand, which with a cold Jest cache outlasts a query's timeout.
@@ -133,6 +135,35 @@ describe('import', () => {
     await screen.findByText('Import undone');
 
     expect(await readRecords(app)).toMatchObject({dailyTasks: [], userBadges: []});
+  });
+});
+
+describe('sync', () => {
+  async function readDeletedFlags({account}, collectionName) {
+    const {docs} = await getDocs(
+      collection(getOwnerFirestore(), 'users', account.uid, collectionName),
+    );
+    return docs.map(document => document.get('deleted'));
+  }
+
+  async function waitForServerRecords(app, {deleted}) {
+    await waitFor(async () => {
+      expect(await readDeletedFlags(app, 'dailyTasks')).toEqual(Array(5).fill(deleted));
+      expect(await readDeletedFlags(app, 'customExercises')).toEqual([deleted]);
+    });
+  }
+
+  test('the server accepts the records of an import and of its undo', async () => {
+    const app = await renderSignedInApp({}, new TestDevice({today: '2027-01-07'}));
+    await app.navigate('ImportExport');
+    await pickFile(app, {...HEVY_FILE, text: HEVY_FILE.text.replaceAll('Plank', 'Gainage')});
+    await confirmImport();
+    await waitForServerRecords(app, {deleted: false});
+
+    await pressButton('Undo import of hevy.csv');
+    await pressButton('Remove workouts');
+
+    await waitForServerRecords(app, {deleted: true});
   });
 });
 
