@@ -58,8 +58,16 @@ export type MonthLookup = (word: string) => MonthMeanings;
 
 /** Returns a memoised look-up of month names, given as words of `splitIntoWords`. */
 export function createMonthLookup(): MonthLookup {
+  const englishNames = [listMonthNames('en')];
   let namesByLocale: string[][][] | undefined;
-  return memoizeByText(word => findMeanings(word, (namesByLocale ??= LOCALES.map(listMonthNames))));
+
+  return memoizeByText(word => {
+    // No language gives an English name another meaning, so most files need no other locale.
+    const englishMeanings = findMeanings(word, englishNames);
+    return englishMeanings.size > 0
+      ? englishMeanings
+      : findMeanings(word, (namesByLocale ??= LOCALES.map(listMonthNames)));
+  });
 }
 
 /** Returns the spellings of each month in `locale`. */
