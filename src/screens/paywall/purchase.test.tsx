@@ -130,3 +130,17 @@ test("opens the store's subscriptions page", async () => {
 
   expect(openUrl).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
 });
+
+test.each([
+  ['Terms', 'terms'],
+  ['Privacy', 'privacy'],
+])('opens the %s document', async (name, document) => {
+  const app = await openPaywall();
+
+  fireEvent.press(screen.getByRole('button', {name}));
+
+  expect(app.navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'LegalDocument',
+    params: {document},
+  });
+});

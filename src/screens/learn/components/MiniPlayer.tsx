@@ -28,7 +28,7 @@ export function MiniPlayer(): ReactElement | null {
   return (
     <Card
       padding="none"
-      className="flex-row items-center gap-2.5 p-1.5"
+      className="flex-row items-center gap-2.5 border border-border p-1.5"
       style={{boxShadow: FLOATING_SHADOW}}>
       <PlayButton article={article} size={44} />
       <Pressable
