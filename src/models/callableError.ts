@@ -9,6 +9,7 @@ export const CALLABLE_ERROR_REASONS = [
   'store_unconfigured',
   'store_unavailable',
   'quota_exceeded',
+  'coach_unavailable',
 ] as const;
 export type CallableErrorReason = (typeof CALLABLE_ERROR_REASONS)[number];
 

@@ -11,6 +11,7 @@ const ERROR_CODES: Record<CallableErrorReason, FunctionsErrorCode> = {
   store_unconfigured: 'failed-precondition',
   store_unavailable: 'unavailable',
   quota_exceeded: 'resource-exhausted',
+  coach_unavailable: 'unavailable',
 };
 
 /** Returns an error whose `reason` and `details` reach the app's `callFunction`. */

@@ -1,0 +1,23 @@
+import type {Firestore} from 'firebase-admin/firestore';
+import {exerciseSchema, type ExerciseMap} from '../../../src/models/exercise';
+
+const CACHE_DURATION_MS = 10 * 60 * 1000;
+
+/** Returns a reader that caches the exercises per instance, and skips malformed documents. */
+export function createCatalogReader(
+  firestore: Firestore,
+  getNow: () => number,
+): () => Promise<ExerciseMap> {
+  let cache: {catalog: ExerciseMap; expiresAt: number} | undefined;
+  return async () => {
+    if (!cache || cache.catalog.size === 0 || cache.expiresAt <= getNow()) {
+      const {docs} = await firestore.collection('exercises').get();
+      const exercises = docs.flatMap(
+        snapshot => exerciseSchema.safeParse({...snapshot.data(), id: snapshot.id}).data ?? [],
+      );
+      const catalog = new Map(exercises.map(exercise => [exercise.id, exercise]));
+      cache = {catalog, expiresAt: getNow() + CACHE_DURATION_MS};
+    }
+    return cache.catalog;
+  };
+}
