@@ -1,5 +1,5 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {controlAppState} from '../../../test/support/appState';
 import {writeHealthEntries} from '../../../test/support/healthData';
 import {
   openProgressTab,
@@ -133,19 +133,13 @@ describe('health store', () => {
   });
 
   test('keeps the weight and offers a retry when the foreground refresh fails', async () => {
-    jest.mocked(AppState.addEventListener).mockClear();
+    const changeAppState = controlAppState();
     const app = await renderProgress();
     await pressButton('Connect');
     await screen.findByText('80.0');
     app.device.healthStore.setReadsFailing(true);
 
-    await act(async () => {
-      for (const [eventName, listener] of [...jest.mocked(AppState.addEventListener).mock.calls]) {
-        if (eventName === 'change') {
-          listener('active');
-        }
-      }
-    });
+    await changeAppState('active');
 
     expect(await screen.findByText(/^Couldn't read Health Connect/)).toBeOnTheScreen();
     expect(screen.getByText('80.0')).toBeOnTheScreen();

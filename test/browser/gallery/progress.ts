@@ -151,4 +151,15 @@ export const scenes: Scene[] = [
       await connectWith(app, 'partial');
     },
   },
+  {
+    name: 'onboarding-prompt',
+    user: {profile: null},
+    async prepare(app) {
+      await app.page.getByLabel('Birth year').waitFor();
+      await app.page.evaluate(() =>
+        window.tickset.navigationRef.dispatch({type: 'NAVIGATE', payload: {name: 'SetupHealth'}}),
+      );
+      await app.page.getByRole('button', {name: 'Not now'}).waitFor();
+    },
+  },
 ];
