@@ -2,13 +2,9 @@ import type {ReactElement, ReactNode} from 'react';
 import {Pressable, View} from 'react-native';
 import {Icon} from './Icon';
 import {ChevronRight} from './icons';
-import {Text} from './Text';
+import {RowLabel, type RowLabelProps} from './RowLabel';
 
-interface InsetRowProps {
-  title: string;
-  subtitle?: string;
-  /** Shown after the title. */
-  tag?: ReactNode;
+interface InsetRowProps extends RowLabelProps {
   leading?: ReactNode;
   /** Rendered outside the pressable area, so that it can be a control of its own. */
   trailing?: ReactNode;
@@ -32,15 +28,7 @@ export function InsetRow({
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Text variant="rowTitle" className="shrink">
-            {title}
-          </Text>
-          {tag}
-        </View>
-        {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
-      </View>
+      <RowLabel title={title} subtitle={subtitle} tag={tag} />
       {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
     </>
   );

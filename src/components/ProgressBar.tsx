@@ -2,6 +2,7 @@ import {LinearGradient} from 'expo-linear-gradient';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useTheme} from '../themes/useTheme';
+import {getPercent, getProgressAccessibilityProps} from './progressValue';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -11,15 +12,10 @@ interface ProgressBarProps {
 
 export function ProgressBar({progress, accessibilityLabel}: ProgressBarProps): ReactElement {
   const {colors} = useTheme();
-  const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percent = getPercent(progress);
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={accessibilityLabel}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      {...getProgressAccessibilityProps(accessibilityLabel, percent)}
       className="h-1.5 rounded-full bg-surface-inset">
       <View className="h-full overflow-hidden rounded-full" style={{width: `${percent}%`}}>
         <LinearGradient

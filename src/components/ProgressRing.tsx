@@ -4,6 +4,7 @@ import {AnimatedCircularProgress} from 'react-native-circular-progress';
 import {useReducedMotion} from 'react-native-reanimated';
 import {Defs, LinearGradient, Stop} from 'react-native-svg';
 import {useTheme} from '../themes/useTheme';
+import {getPercent, getProgressAccessibilityProps} from './progressValue';
 
 const FILL_DURATION_MS = 450;
 
@@ -27,15 +28,9 @@ export function ProgressRing({
   const {colors} = useTheme();
   const gradientId = useId();
   const isMotionReduced = useReducedMotion();
-  const percent = Math.min(100, Math.max(0, progress * 100));
+  const percent = getPercent(progress);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={accessibilityLabel}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(percent)}>
+    <View {...getProgressAccessibilityProps(accessibilityLabel, percent)}>
       <AnimatedCircularProgress
         size={size}
         width={strokeWidth}

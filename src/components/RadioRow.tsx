@@ -1,12 +1,9 @@
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
+import {RowLabel, type RowLabelProps} from './RowLabel';
 import {Text} from './Text';
 
-interface RadioRowProps {
-  title: string;
-  subtitle?: string;
-  /** Shown after the title. */
-  tag?: ReactNode;
+interface RadioRowProps extends RowLabelProps {
   /** Shown at the end of the row, such as a price. */
   value?: string;
   isSelected: boolean;
@@ -30,15 +27,7 @@ export function RadioRow({
       <View
         className={`h-6 w-6 rounded-full ${isSelected ? 'border-[7px] border-accent bg-surface' : 'border-2 border-control-border'}`}
       />
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-1.5">
-          <Text variant="rowTitle" className="shrink">
-            {title}
-          </Text>
-          {tag}
-        </View>
-        {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
-      </View>
+      <RowLabel title={title} subtitle={subtitle} tag={tag} />
       {value !== undefined && <Text variant="rowTitle">{value}</Text>}
     </Pressable>
   );

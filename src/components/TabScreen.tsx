@@ -63,7 +63,7 @@ export function TabScreen({
       {header ? <View className="px-2.5 pb-2.5">{header}</View> : null}
       {/* Content is laid out to the bottom of the screen, and clipped where the tab bar ends. */}
       <View
-        className="mx-2.5 flex-1 overflow-hidden rounded-b-[32px] rounded-t-card"
+        className="mx-2.5 flex-1 overflow-hidden rounded-b-[46px] rounded-t-card"
         style={{marginBottom: clippedHeight}}>
         <View className="flex-1" style={{marginBottom: -clippedHeight}}>
           {isScrollable ? (

@@ -21,7 +21,7 @@ const TONE_ICONS = {
 function Notice({message, tone = 'info', action}: ToastOptions): ReactElement {
   return (
     <View
-      className="mx-4 min-h-[54px] flex-row items-center gap-2.5 self-stretch rounded-card border border-border bg-surface py-1 pl-3.5 pr-2.5"
+      className="mx-4 min-h-[54px] flex-row items-center gap-2.5 self-stretch rounded-card border border-control-border/70 bg-surface py-1 pl-3.5 pr-2.5"
       style={{boxShadow: FLOATING_SHADOW}}>
       <Icon {...TONE_ICONS[tone]} />
       <Text variant="bodySmall" className="flex-1 py-1.5">

@@ -1,11 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createUniqueEmail, TEST_PASSWORD} from '../../dev/testLogins';
+import {pressButton} from './progressActions';
 import {renderApp} from './renderApp';
 import {TestDevice} from './TestDevice';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 /** Fills in and submits the sign-up form, starting from the welcome pages. */
 export async function submitSignUp(email: string, password = TEST_PASSWORD) {

@@ -4,11 +4,8 @@ import {createAccount, getOwnerFirestore} from '../../../dev/seed/accounts';
 import {seedUser} from '../../../dev/seed/seedUser';
 import {createUniqueEmail} from '../../../dev/testLogins';
 import {signUpThroughScreens, submitSignIn, submitSignUp} from '../../../test/support/onboarding';
+import {pressButton} from '../../../test/support/progressActions';
 import {renderApp, renderSignedInApp} from '../../../test/support/renderApp';
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 test('offers Get started after a swipe to the last page', async () => {
   renderApp();

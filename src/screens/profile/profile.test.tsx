@@ -1,5 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import type {UserSeed} from '../../../dev/seed/seedUser';
+import {pressButton} from '../../../test/support/progressActions';
 import {renderOfflineApp} from '../../../test/support/renderApp';
 import type {TestApp} from '../../../test/support/TestApp';
 
@@ -7,10 +8,6 @@ async function renderProfile(seed?: UserSeed) {
   const app = await renderOfflineApp(seed);
   await app.navigate('Tabs', {screen: 'Profile'});
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 function waitForRoute(app: TestApp, routeName: string) {

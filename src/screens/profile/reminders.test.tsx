@@ -3,6 +3,7 @@ import {writeServerRecords} from '../../../dev/seed/accounts';
 import type {UserSeed} from '../../../dev/seed/seedUser';
 import {controlAppState} from '../../../test/support/appState';
 import {createDoneTask, createTask} from '../../../test/support/records';
+import {pressButton} from '../../../test/support/progressActions';
 import {renderOfflineApp, renderSignedInApp} from '../../../test/support/renderApp';
 import type {TestApp} from '../../../test/support/TestApp';
 import {TestDevice} from '../../../test/support/TestDevice';
@@ -30,10 +31,6 @@ function waitForPendingDates({device}: TestApp, expectedDates: string[]) {
     const pendingIds = (await device.reminders.listPending()).map(({id}) => id);
     expect(pendingIds.sort()).toEqual(expectedDates.map(date => expect.stringContaining(date)));
   });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 test('asks for permission and schedules a new reminder', async () => {
