@@ -39,6 +39,7 @@ export function createWorkoutSeed(
         createWorkoutTask({id: `task${position}`, position, ...task}),
       ),
       dailyTasks: createPastTasks(pastTasks, today),
+      userBadges: pastTasks.length > 0 ? [{id: 'first_task', earnedAt: 1}] : [],
     }),
   };
 }

@@ -5,6 +5,8 @@ import {getDemoAssets} from '../../assets/demos';
 import {Icon} from '../Icon';
 import {Dumbbell} from '../icons';
 
+const FIGURE_RATIO = 0.88;
+
 interface ExerciseThumbnailProps {
   exerciseId: string;
   size?: number;
@@ -32,7 +34,7 @@ export function ExerciseThumbnail({
           source={thumbnail}
           recyclingKey={exerciseId}
           contentFit="contain"
-          style={{width: size, height: size}}
+          style={{width: size * FIGURE_RATIO, height: size * FIGURE_RATIO}}
         />
       )}
     </View>

@@ -58,7 +58,7 @@ export const SetRowView = memo(function SetRowContent({
             variant="rowTitle"
             color={set.kind === 'working' ? 'textPrimary' : 'warning'}
             maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-            className="w-8 text-center">
+            className="w-9 text-center">
             {set.kind === 'working' ? setNumber : t(`sets.initials.${set.kind}`)}
           </Text>
           {isRecord ? (

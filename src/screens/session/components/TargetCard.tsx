@@ -14,7 +14,7 @@ import type {Exercise} from '../../../models/exercise';
 import type {Target} from '../../../models/target';
 
 /** The demo takes this share of the window height, so that the first sets stay in view. */
-const DEMO_HEIGHT_RATIO = 0.215;
+const DEMO_HEIGHT_RATIO = 0.2;
 
 interface TargetCardProps {
   exercise: Exercise | undefined;

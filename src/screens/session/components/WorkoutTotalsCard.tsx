@@ -29,7 +29,7 @@ export function WorkoutTotalsCard({
           <Text variant="headline" role="heading">
             {group.name ?? t('summary.headline')}
           </Text>
-          <Text variant="secondary">{t('summary.partial', {doneCount, taskCount})}</Text>
+          <Text variant="secondary">{t('summary.partial', {doneCount, count: taskCount})}</Text>
         </View>
       </View>
       <StatTiles stats={stats} />
