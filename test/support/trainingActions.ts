@@ -28,6 +28,6 @@ export async function openTaskMenu(name: string) {
 
 export async function addPushUp() {
   await pressButton('Add Task');
-  await pressButton(/^Push-up\s*3 ×/);
+  await pressButton('Push-up');
   await screen.findByRole('checkbox', {name: 'Complete Push-up'});
 }

@@ -138,7 +138,7 @@ describe('changing a task', () => {
     await renderToday(createWorkoutSeed([], [{daysAgo: 2}]));
 
     await pressButton('Add Task');
-    await pressButton(/^Push-up\s*3 × 10/);
+    await pressButton('Push-up');
 
     expect(await screen.findByRole('checkbox', {name: PUSH_UP_CHECKBOX})).toBeOnTheScreen();
   });
