@@ -9,7 +9,8 @@ import {
 import {requirePro} from '../billing/requirePro';
 import type {CoachDependencies} from './coachDependencies';
 import {getCoachStatus} from './coachStatus';
-import {isAlreadyExistsError, spendQuota} from './dailyQuota';
+import {spendQuota} from './dailyQuota';
+import {readOrCreate} from './readOrCreate';
 import {retryOnce} from './retryOnce';
 import {findSafetyAdvice} from './safetyAdvice';
 import {validateProposal} from './validateProposal';
@@ -26,13 +27,10 @@ export async function createCoachReply(
 ): Promise<CoachResponse> {
   await requirePro(dependencies, uid);
   const chat = dependencies.firestore.collection(`users/${uid}/chatMessages`);
-  const messages =
-    (await readExchange(chat, request.messageId)) ??
-    (await answerMessage(dependencies, uid, chat, request).catch(async error => {
-      // A retry can overlap the request that it repeats.
-      const stored = isAlreadyExistsError(error) && (await readExchange(chat, request.messageId));
-      return stored || Promise.reject(error);
-    }));
+  const messages = await readOrCreate(
+    () => readExchange(chat, request.messageId),
+    () => answerMessage(dependencies, uid, chat, request),
+  );
   return {messages, status: await getCoachStatus(dependencies, uid)};
 }
 

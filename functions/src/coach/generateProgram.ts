@@ -10,8 +10,9 @@ import type {ProgramWithPlan} from '../../../src/models/program';
 import {requirePro} from '../billing/requirePro';
 import type {CoachDependencies} from './coachDependencies';
 import {getCoachStatus} from './coachStatus';
-import {isAlreadyExistsError, spendQuota} from './dailyQuota';
+import {spendQuota} from './dailyQuota';
 import {describeProgram} from './describeProgram';
+import {readOrCreate} from './readOrCreate';
 import {retryOnce} from './retryOnce';
 import {validatePlan} from './validatePlan';
 
@@ -25,16 +26,13 @@ export async function generateProgram(
 ): Promise<GenerationResponse> {
   await requirePro(dependencies, uid);
   const programs = dependencies.firestore.collection(`users/${uid}/programs`);
-  const program =
-    (await readProgram(programs, request.programId)) ??
-    (await spendQuota(dependencies, uid, 'generation', () =>
-      createProgram(dependencies, uid, programs, request),
-    ).catch(async error => {
-      // A retry can overlap the request that it repeats.
-      const stored =
-        isAlreadyExistsError(error) && (await readProgram(programs, request.programId));
-      return stored || Promise.reject(error);
-    }));
+  const program = await readOrCreate(
+    () => readProgram(programs, request.programId),
+    () =>
+      spendQuota(dependencies, uid, 'generation', () =>
+        createProgram(dependencies, uid, programs, request),
+      ),
+  );
   return {program, status: await getCoachStatus(dependencies, uid)};
 }
 

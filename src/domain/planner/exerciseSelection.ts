@@ -11,11 +11,12 @@ import {hasRequiredEquipment} from '../substitutes';
 const STANDARD_EXERCISE_IDS = [
   'back_squat', 'goblet_squat', 'kettlebell_goblet_squat', 'leg_press', 'bodyweight_squat',
   'deadlift', 'romanian_deadlift', 'dumbbell_romanian_deadlift', 'kettlebell_deadlift',
-  'bench_press', 'dumbbell_bench_press', 'incline_dumbbell_press', 'dumbbell_floor_press', 'push_up',
+  'bench_press', 'dumbbell_bench_press', 'incline_dumbbell_press',  'push_up',
   'overhead_press', 'dumbbell_shoulder_press', 'seated_dumbbell_press', 'kettlebell_press',
   'barbell_row', 'dumbbell_row', 'bent_over_dumbbell_row', 'seated_cable_row', 'inverted_row',
   'pull_up', 'chin_up', 'lat_pulldown', 'plank',
 ];
+const HEAVIEST_LIFT_IDS = ['back_squat', 'deadlift'];
 /** Easier or low-load versions, for beginners and for want of anything else. */
 const REGRESSION_IDS = [
   'knee_push_up',
@@ -75,6 +76,7 @@ export function createExerciseSelector(
       Number(exercise.needsWeight) * 0.5 +
       Number(STANDARD_EXERCISE_IDS.includes(exercise.id)) * 1.25 +
       Number(prefersBarbell && exercise.equipment.includes('barbell')) * 2 +
+      Number(prefersBarbell && HEAVIEST_LIFT_IDS.includes(exercise.id)) +
       Number(isRegression) * (experience === 'beginner' ? 1 : -3) -
       Number(selectedIds.has(exercise.id)) * 1.5 +
       getRandomFraction()

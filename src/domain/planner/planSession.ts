@@ -19,11 +19,11 @@ const MIN_FINISHER_SESSION_MINUTES = 30;
 const COMPOUND_PATTERN = /squat|hinge|lunge|hip_extension|push|pull/;
 
 const VOLUME_BY_EXPERIENCE = {
-  beginner: {mainSets: 3, accessorySets: 2, exerciseCount: 6, amountFactor: 1, cardioMinutes: 35},
+  beginner: {mainSets: 3, accessorySets: 2, exerciseCount: 7, amountFactor: 1, cardioMinutes: 35},
   intermediate: {
     mainSets: 4,
     accessorySets: 3,
-    exerciseCount: 7,
+    exerciseCount: 8,
     amountFactor: 1.25,
     cardioMinutes: 45,
   },
@@ -104,7 +104,7 @@ function planExercises(
     const isMain = kind === 'lifting' && tasks.length < MAIN_LIFT_COUNT;
     const exercise = settings.selectExercise(pattern, {
       excluded: tasks.map(task => task.exercise),
-      prefersBarbell: isMain && settings.focus.mainReps < 8,
+      prefersBarbell: isMain && (settings.focus.mainReps < 8 || settings.experience !== 'beginner'),
     });
     if (exercise) {
       tasks.push({exercise, template: prescribeExercise(exercise, isMain, settings)});
@@ -127,7 +127,7 @@ function prescribeExercise(
     return {sets: accessorySets, ...scaleDefaultAmount(exercise, 1.25), restSeconds: 15};
   }
   if (category === 'cardio') {
-    return {sets: mainSets + 1, ...scaleDefaultAmount(exercise, 1), restSeconds: 30};
+    return {sets: mainSets, ...scaleDefaultAmount(exercise, 1), restSeconds: 30};
   }
   // Heavy hinges take the longest to recover from, so they get no extra sets.
   const compoundSets = isMain && movementPattern !== 'hinge' ? mainSets : 3;
@@ -136,8 +136,8 @@ function prescribeExercise(
     const restSeconds = Math.min(isCompound ? 75 : 45, maxRestSeconds);
     return {sets, ...scaleDefaultAmount(exercise, amountFactor), restSeconds};
   }
-  // Only a barbell can be loaded safely and finely enough for sets of under 8 reps.
-  const isHeavy = isMain && equipment.includes('barbell');
+  // Sets of under 8 reps need a barbell and at least two minutes of rest.
+  const isHeavy = isMain && equipment.includes('barbell') && maxRestSeconds >= 120;
   const mainReps = isHeavy ? focus.mainReps : Math.max(focus.mainReps, 8);
   const compoundReps = isMain ? mainReps : Math.max(focus.mainReps, Math.min(defaultReps, 10), 6);
   const restSeconds = Math.min(focus.mainRestSeconds, isHeavy ? 180 : isMain ? 120 : 90);
