@@ -149,3 +149,12 @@ test('keeps the target within its limits for any sequence of efforts', () => {
     {seed: 1},
   );
 });
+
+test.each([
+  [{sets: 3, distanceMeters: 20}, {distanceMeters: 30}],
+  [{sets: 3, seconds: 5}, {seconds: 6}],
+])('raises %j, which is under its floor, by one step', (target, expectedAmount) => {
+  const sessions = [createSession(target, 2), createSession(target, 2)];
+
+  expect(getResult(sessions).target).toMatchObject(expectedAmount);
+});

@@ -60,10 +60,10 @@ function stepWeight(weightKg: number, sign: number, unitSystem: UnitSystem): num
 function stepTenPercent(value: number, sign: number, scale: typeof SECONDS_SCALE): number {
   const change = Math.max(value / 10, scale.rounding);
   const steppedValue = roundToStep(value + sign * change, scale.rounding);
-  // A value that is already under the floor must not rise on a decrease.
-  return clampValue(steppedValue, sign < 0 ? Math.min(scale.min, value) : scale.min, scale.max);
+  // A value that is already under the floor, such as a 20 m carry, must not jump to it.
+  return clampValue(steppedValue, Math.min(scale.min, value), scale.max);
 }
 
-function clampValue(value: number, min: number, max: number): number {
+export function clampValue(value: number, min: number, max: number): number {
   return Math.min(Math.max(value, min), max);
 }
