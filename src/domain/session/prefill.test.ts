@@ -1,3 +1,5 @@
+import {MAX_REPS} from '../../models/target';
+import {isTargetHit} from '../progression';
 import {convertToKg, getDisplayWeight} from '../units';
 import {getPrefilledSets} from './prefill';
 
@@ -55,4 +57,30 @@ test('repeats warm-up sets without the step', () => {
     warmupSet,
     {kind: 'working', reps: 5, weightKg: 62.5},
   ]);
+});
+
+test.each([
+  ['weight', {reps: 5, weightKg: 55}],
+  ['reps', {reps: 2, weightKg: 65}],
+])('offers sets that hit the target after a last set that fell short in %s', (_, lastAmount) => {
+  const target = {sets: 2, reps: 5, weightKg: 60};
+  const lastSession = createSession(target, [{reps: 5, weightKg: 60}, lastAmount]);
+
+  expect(isTargetHit({target, setLogs: getPrefilledSets(target, lastSession)})).toBe(true);
+});
+
+test('offers no more assistance than the target, and keeps a set that needed less', () => {
+  const target = {sets: 2, reps: 5, weightKg: 30};
+  const lastSession = createSession(target, [
+    {reps: 5, weightKg: 25},
+    {reps: 5, weightKg: 35},
+  ]);
+
+  expect(getPrefilledSets(target, lastSession, true).map(set => set.weightKg)).toEqual([25, 30]);
+});
+
+test('does not step a value past the limit of the schema', () => {
+  const lastSession = createSession({sets: 1, reps: 100}, [{reps: MAX_REPS}]);
+
+  expect(getPrefilledSets({sets: 1, reps: 101}, lastSession)).toMatchObject([{reps: MAX_REPS}]);
 });

@@ -1,13 +1,30 @@
-import {amountSchema, type SetLog, type Target} from '../../models/target';
+import {
+  amountSchema,
+  MAX_DISTANCE_METERS,
+  MAX_REPS,
+  MAX_SECONDS,
+  MAX_WEIGHT_KG,
+  type Amount,
+  type SetLog,
+  type Target,
+} from '../../models/target';
 import {getSessionBase, type CompletedTask} from '../progression';
 import {getCountedSets, isCountedSet} from '../sets';
+import {clampValue} from '../targetStep';
 import {roundToStep} from '../units';
 
 const AMOUNT_FIELDS = amountSchema.keyof().options;
+const MAX_AMOUNT: Required<Amount> = {
+  reps: MAX_REPS,
+  seconds: MAX_SECONDS,
+  distanceMeters: MAX_DISTANCE_METERS,
+  weightKg: MAX_WEIGHT_KG,
+};
 
 /**
  * Returns the sets to offer for `target`: those of `lastSession` plus the step since then, so that
- * a pyramid keeps its shape. `lastSession` has the same progression key.
+ * a pyramid keeps its shape. `lastSession` has the same progression key. No counted set is easier
+ * than `target`, or accepting the sets would be a miss and lower the target again and again.
  */
 export function getPrefilledSets(
   target: Target,
@@ -43,10 +60,11 @@ function applyStepToSets(
       for (const field of AMOUNT_FIELDS) {
         const targetValue = target[field];
         if (targetValue !== undefined) {
-          const value = Math.max((set[field] ?? 0) + targetValue - (base[field] ?? 0), 0);
-          // Straight sets start at the target even if they fell short of it last time.
-          const straightValue = field === 'weightKg' ? targetValue : Math.max(value, targetValue);
-          steppedSet[field] = roundToStep(isPyramid ? value : straightValue, 0.000001);
+          const isWeight = field === 'weightKg';
+          const surplus = isWeight && !isPyramid ? 0 : (set[field] ?? 0) - (base[field] ?? 0);
+          const value =
+            targetValue + (isWeight && isAssisted ? Math.min(surplus, 0) : Math.max(surplus, 0));
+          steppedSet[field] = clampValue(roundToStep(value, 0.000001), 0, MAX_AMOUNT[field]);
         }
       }
       return steppedSet;
