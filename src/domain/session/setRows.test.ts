@@ -1,5 +1,6 @@
+import {MAX_SETS} from '../../models/target';
 import {convertToKg} from '../units';
-import {createSetRow, createSetRows, logSetRows} from './setRows';
+import {createSetRow, createSetRows, getPendingRows, logSetRows} from './setRows';
 
 const COLUMNS = [
   {field: 'weightKg', input: 'weightKg', isOptional: false},
@@ -54,4 +55,17 @@ test('drops the warm-up sets that were passed over', () => {
     ['working', true],
     ['working', false],
   ]);
+});
+
+test('counts an unticked drop set as pending only if it has typed text', () => {
+  const prefilledRow = createSetRow(createSet(40, 'drop'));
+  const typedRow = {...createSetRow(createSet(40, 'drop')), edits: {reps: '12'}};
+
+  expect(getPendingRows([prefilledRow, typedRow])).toEqual([typedRow]);
+});
+
+test('creates no more rows than a task can store', () => {
+  const rows = createSetRows([createSet(20, 'warmup')], Array(MAX_SETS).fill(createSet(60)));
+
+  expect(rows).toHaveLength(MAX_SETS);
 });

@@ -1,5 +1,5 @@
 import type {UnitSystem} from '../../models/profile';
-import type {Amount, SetKind, SetLog} from '../../models/target';
+import {MAX_SETS, type Amount, type SetKind, type SetLog} from '../../models/target';
 import {formatAmountInput, parseAmountInput, type InputError} from '../amountInput';
 import {createRandomId} from '../ids';
 import {isCountedSet} from '../sets';
@@ -33,16 +33,16 @@ export function createSetRows(
       pendingRows = carryWeightForward(pendingRows.slice(index + 1), prefilledRow.set, set);
     }
   }
-  return [...setLogs.map(set => createSetRow(set, true)), ...pendingRows];
+  return [...setLogs.map(set => createSetRow(set, true)), ...pendingRows].slice(0, MAX_SETS);
 }
 
 export function getLoggedSets(rows: readonly SetRow[]): SetLog[] {
   return rows.filter(row => row.isLogged).map(row => row.set);
 }
 
-/** Returns the counted sets that are still to do. */
+/** Returns the unticked rows that finishing must ask about: counted sets and typed values. */
 export function getPendingRows(rows: readonly SetRow[]): SetRow[] {
-  return rows.filter(row => !row.isLogged && isCountedSet(row.set));
+  return rows.filter(row => !row.isLogged && (isCountedSet(row.set) || hasEdits(row)));
 }
 
 export function hasEdits(row: SetRow): boolean {
