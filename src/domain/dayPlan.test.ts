@@ -8,6 +8,7 @@ import {
   TEST_DATE,
 } from '../../test/support/records';
 import {createPlanContext, getDayPlan, getPlanEntries} from './dayPlan';
+import {reopenTask} from './taskUpdates';
 import {findUntouchedTasks} from './untouchedTasks';
 
 const exercises = new Map([
@@ -103,4 +104,19 @@ test('finds the untouched tasks of past days but not of today', () => {
   const tasks = findUntouchedTasks('2026-12-01', createContext(scheduledWorkout));
 
   expect(tasks.map(({date}) => date)).toEqual(['2027-01-05']);
+});
+
+test('keeps the target of an imported task that was reopened', () => {
+  const task = createTask({target: {sets: 5, reps: 20}, progressionKey: undefined});
+
+  expect(getEntries({tasks: [task]})[0].task).toEqual(task);
+});
+
+test('keeps the target of a reopened task that precedes an edit of its workout', () => {
+  const doneTask = createDoneTask({date: '2027-01-05', workoutTaskId: 'first'});
+  const workoutTasks = [createWorkoutTask({id: 'first', reps: 20, prescribedDate: TEST_DATE})];
+
+  const [entry] = getEntries({workoutTasks, tasks: [reopenTask(doneTask, [])]}, doneTask.date);
+
+  expect(entry.task.target).toEqual(doneTask.target);
 });

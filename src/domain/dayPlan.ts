@@ -130,10 +130,8 @@ function createEntry(task: DailyTask, summary: HistorySummary, context: PlanCont
     restSeconds: workoutTask?.restSeconds,
     supersetId: workoutTask?.supersetId,
   };
-  // The summary cannot be rewound to a date before `recentStartDate`.
-  const isAdjustable =
-    task.status === 'planned' && !task.isTargetEdited && task.date >= data.recentStartDate;
-  const prescription = isAdjustable && findPrescription(task, workoutTask, context);
+  const prescription =
+    isAdjustable(task, workoutTask, data) && findPrescription(task, workoutTask, context);
   if (!prescription) {
     return entry;
   }
@@ -150,6 +148,26 @@ function createEntry(task: DailyTask, summary: HistorySummary, context: PlanCont
     };
   }
   return isSameTarget(target, task.target) ? {...entry, targetChange: change} : entry;
+}
+
+/** Returns false if the stored target of `task` is the only source of its numbers. */
+function isAdjustable(
+  task: DailyTask,
+  workoutTask: WorkoutTask | undefined,
+  {recentStartDate}: TrainingData,
+): boolean {
+  const isImported = task.progressionKey === undefined;
+  const wasStartedBeforeWorkoutEdit =
+    task.startedAt !== undefined && task.date < (workoutTask?.prescribedDate ?? '');
+  // The summary cannot be rewound to a date before `recentStartDate`.
+  const isRecent = task.date >= recentStartDate;
+  return (
+    task.status === 'planned' &&
+    !task.isTargetEdited &&
+    isRecent &&
+    !isImported &&
+    !wasStartedBeforeWorkoutEdit
+  );
 }
 
 /** Returns undefined if the workout task or the exercise of `task` no longer exists. */
