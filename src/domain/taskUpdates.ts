@@ -34,10 +34,20 @@ export function editTaskTarget(task: DailyTask, target: Target): DailyTask {
   return {...task, target, isTargetEdited: true};
 }
 
-/** Returns `task` with `setLogs` and the `actual…` fields that summarize them. */
+/**
+ * Returns `task` with `setLogs` and the `actual…` fields that summarize them. Logging a set ends
+ * a skip, and the first set after an undo restarts `startedAt`.
+ */
 export function replaceSetLogs(task: DailyTask, setLogs: SetLog[], now: number): DailyTask {
-  const startedAt = task.startedAt ?? (setLogs.length > 0 ? now : undefined);
-  return {...task, setLogs, startedAt, ...summarizeSetLogs(setLogs)};
+  const updatedTask = {...task, setLogs, ...summarizeSetLogs(setLogs)};
+  if (task.status === 'done' || setLogs.length <= task.setLogs.length) {
+    return updatedTask;
+  }
+  return {
+    ...updatedTask,
+    status: 'planned',
+    startedAt: task.setLogs.length === 0 ? now : task.startedAt,
+  };
 }
 
 /** Marks `task` done with the sets that it has. */
