@@ -6,8 +6,12 @@ import {createRandomId} from './ids';
 import {getProgressionKey, isAutoAdjustedByDefault, pickTarget} from './prescription';
 import type {TrainingData} from './trainingData';
 
-/** `id` names the existing workout task that the draft task replaces. */
-export type DraftTask = TaskTemplate & {id?: string};
+export interface DraftTask extends TaskTemplate {
+  /** Names the existing workout task that the draft task replaces. */
+  id?: string;
+  /** Restarts the progression even if the numbers equal the stored prescription. */
+  isTargetEdited?: boolean;
+}
 
 /** A workout with its ordered tasks, as an editor holds it. */
 export interface WorkoutDraft extends Pick<
@@ -89,7 +93,7 @@ function getTaskFields(
     supersetId,
     loadFactor,
     autoAdjust: task.autoAdjust ?? isAutoAdjustedByDefault(exercises.get(exerciseId)),
-    prescribedDate: hasSameNumbers ? existingTask.prescribedDate : today,
+    prescribedDate: hasSameNumbers && !task.isTargetEdited ? existingTask.prescribedDate : today,
   };
 }
 
