@@ -1,0 +1,10 @@
+source 'https://rubygems.org'
+
+gem 'cocoapods', '~> 1.16'
+
+# CocoaPods needs these, and Ruby 3.4 no longer bundles them by default.
+gem 'benchmark'
+gem 'bigdecimal'
+gem 'logger'
+gem 'mutex_m'
+gem 'nkf'
