@@ -17,6 +17,8 @@ import {Text} from './Text';
 export interface CalendarDay {
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** Looks disabled but reports a press, so that the caller can say why it is refused. */
+  isDimmed?: boolean;
   /** Highlights the day, and is spoken after its date. */
   markLabel?: string;
 }
@@ -65,7 +67,7 @@ export function MonthCalendar({
           role="heading"
           maxFontSizeMultiplier={1.3}
           className="flex-1 text-center">
-          {formatDate(monthStart, 'month')}
+          {formatDate(monthStart, hasYearButtons ? 'shortMonth' : 'month')}
         </Text>
         <IconButton icon={ChevronRight} shape="small" {...getButtonProps('nextMonth', 1)} />
         {hasYearButtons && (
@@ -110,6 +112,7 @@ function DayCell({
   isToday,
   isSelected = false,
   isDisabled = false,
+  isDimmed = isDisabled,
   markLabel,
   onPress,
 }: CalendarDay & {date: string; isToday: boolean; onPress(): void}): ReactElement {
@@ -125,7 +128,7 @@ function DayCell({
       onPress={onPress}
       className="h-11 flex-1 items-center justify-center active:opacity-60">
       <View
-        className={`h-[38px] w-[38px] items-center justify-center rounded-full ${isSelected ? 'bg-accent' : restingClass} ${isToday ? 'border-2 border-accent' : ''} ${isDisabled ? 'opacity-40' : ''}`}>
+        className={`h-[38px] w-[38px] items-center justify-center rounded-full ${isSelected ? 'bg-accent' : restingClass} ${isToday ? 'border-2 border-accent' : ''} ${isDimmed ? 'opacity-40' : ''}`}>
         <Text
           variant="label"
           color={isSelected ? 'surface' : restingColor}
