@@ -129,6 +129,8 @@ export const coachRequestSchema = z.object({
   messageId: z.string().uuid(),
   text: z.string().trim().min(1).max(MAX_MESSAGE_LENGTH),
   context: coachContextSchema,
+  /** The server passes a message to a language model only if this names it. */
+  consentedEngine: engineKindSchema,
 });
 export type CoachRequest = z.infer<typeof coachRequestSchema>;
 

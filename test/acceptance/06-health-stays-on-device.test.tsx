@@ -2,6 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {collection, doc, getDoc, getDocs} from 'firebase/firestore/lite';
 import {getOwnerFirestore} from '../../dev/seed/accounts';
 import {COLLECTION_NAMES} from '../../src/models/collections';
+import {openChat} from '../support/coachActions';
 import {recordRequests} from '../support/network';
 import {openProgressTab, pressButton, saveEntry} from '../support/progressActions';
 import {createTask} from '../support/records';
@@ -100,8 +101,26 @@ async function logSetWithLowRecovery() {
   fireEvent.press(await screen.findByRole('checkbox', {name: 'Complete Bench press'}));
 }
 
+async function askCoach() {
+  await openChat();
+  await pressButton('Motivate me');
+  await screen.findByText(/^You've ticked off/);
+}
+
+async function generateProgram(app) {
+  await app.navigate('GenerateProgram');
+  await pressButton('Generate');
+  await screen.findByRole('button', {name: 'Accept'});
+}
+
 /** Every feature that talks to the server belongs here, after the health data exists. */
-const JOURNEY_STEPS = [recordHealthData, addWeightGoal, logSetWithLowRecovery];
+const JOURNEY_STEPS = [
+  recordHealthData,
+  addWeightGoal,
+  logSetWithLowRecovery,
+  askCoach,
+  generateProgram,
+];
 
 test('shows a BMI of 24.7 for 80 kg and 1.8 m from the health store', async () => {
   await renderSignedInApp();
@@ -145,6 +164,7 @@ test('sends no health value or derived value in any request or document', async 
   );
   const documentText = await readServerDocuments(app.account.uid);
   expect(findValues(documentText, SYNCED_VALUES)).toEqual(Object.keys(SYNCED_VALUES));
+  expect(getRequestText()).toMatch(/coachReply .*generateProgram /s);
   expect(findHealthData(getRequestText())).toEqual([]);
   expect(findHealthData(documentText)).toEqual([]);
 });

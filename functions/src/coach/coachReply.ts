@@ -7,6 +7,7 @@ import {
   type CoachResponse,
 } from '../../../src/models/coach';
 import {requirePro} from '../billing/requirePro';
+import {createCallableError} from '../callable/callableError';
 import type {CoachDependencies} from './coachDependencies';
 import {getCoachStatus} from './coachStatus';
 import {spendQuota} from './dailyQuota';
@@ -71,9 +72,13 @@ function answerMessage(
 async function askEngine(
   {getCoachEngine, readCatalog}: CoachDependencies,
   chat: CollectionReference,
-  {text, context}: CoachRequest,
+  {text, context, consentedEngine}: CoachRequest,
 ): Promise<Reply> {
   const engine = getCoachEngine();
+  // The app reloads the status after this error, and then asks for consent.
+  if (engine.kind === 'language_model' && consentedEngine !== engine.kind) {
+    throw createCallableError('coach_unavailable');
+  }
   const catalog = await readCatalog();
   const input = {
     text,

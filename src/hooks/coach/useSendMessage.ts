@@ -6,7 +6,7 @@ import {useStore} from '../../contexts/StoreContext';
 import {createCoachContext} from '../../domain/coach/coachContext';
 import {createPlanContext} from '../../domain/dayPlan';
 import {createRandomId} from '../../domain/ids';
-import type {ChatMessage, CoachRequest} from '../../models/coach';
+import type {ChatMessage, CoachRequest, EngineKind} from '../../models/coach';
 import {useExercises} from '../catalog/useExercises';
 import {useProfile} from '../store/useProfile';
 import {coachKeys} from './coachKeys';
@@ -27,7 +27,10 @@ export interface MessageSender {
 }
 
 /** A message stops being outgoing once it is in `messages`, even if its response was lost. */
-export function useSendMessage(messages: readonly ChatMessage[]): MessageSender {
+export function useSendMessage(
+  messages: readonly ChatMessage[],
+  consentedEngine: EngineKind,
+): MessageSender {
   const {firebase, clock} = useServices();
   const store = useStore();
   const profile = useProfile();
@@ -39,7 +42,7 @@ export function useSendMessage(messages: readonly ChatMessage[]): MessageSender 
   const request = useCoachRequest(async (message: OutgoingMessage) => {
     const planContext = createPlanContext(store.getSnapshot(), exerciseMap, clock.getToday());
     const context = createCoachContext(planContext, profile, formatters);
-    const response = await requestReply(firebase.functions, {...message, context});
+    const response = await requestReply(firebase.functions, {...message, context, consentedEngine});
     const ids = response.messages.map(({id}) => id);
     await queryClient.cancelQueries({queryKey: coachKeys.chat});
     queryClient.setQueryData<ChatPage>(coachKeys.chat, page => ({

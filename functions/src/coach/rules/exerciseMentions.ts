@@ -9,6 +9,7 @@ const SHORT_NAMES: ReadonlyMap<string, string> = new Map([
   ['squat', 'back_squat'],
   ['squatting', 'back_squat'],
   ['bench', 'bench_press'],
+  ['bench dumbbell', 'dumbbell_bench_press'],
   ['benching', 'bench_press'],
   ['deadlifting', 'deadlift'],
   ['row', 'barbell_row'],

@@ -18,7 +18,7 @@ const EQUIPMENT_PATTERNS: readonly (readonly [Equipment, RegExp])[] = [
   ['machine', /(?<!cable )\bmachines?\b/],
 ];
 const OWNED_CLAUSE =
-  /\b(?:(?:only|just) (?:have|has|got)|all i have|nothing but)\b[^.?!]*|\b\w+ only\b|\b(?:only|just) (?:a |some )?(?:dumb|kettle|band)[^.?!]*/;
+  /\b(?:(?:only|just) (?:have|has|got)|all i have|nothing but)\b[^.?!]*|\b\w*(?:bell|band|machine|cable)s? only\b|\b(?:only|just) (?:a |some )?(?:dumb|kettle|band)[^.?!]*/;
 const MISSING_CLAUSE =
   /(?:\b(?:no|without)|n'?t (?:have|own|got))\b[^.?!,]*|[^.?!,]*\b(?:taken|broken|occupied|busy)\b/;
 const NO_EQUIPMENT =

@@ -20,7 +20,7 @@ export function AcceptProgramButton({
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button label={t('generate.accept')} className="flex-1" onPress={() => setIsOpen(true)} />
+      <Button label={t('generate.accept')} className="grow" onPress={() => setIsOpen(true)} />
       <EnrollSheet
         isOpen={isOpen}
         program={program}

@@ -57,7 +57,7 @@ function Conversation({
   history: ChatHistory;
 }): ReactElement | null {
   const {isLoaded, hasConsented, giveConsent} = useCoachConsent(status.engine);
-  const sender = useSendMessage(history.messages);
+  const sender = useSendMessage(history.messages, status.engine);
   const [draft, setDraft] = useState('');
   const canSend = useIsOnline() && sender.outgoing === undefined;
 

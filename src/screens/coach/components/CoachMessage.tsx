@@ -51,7 +51,7 @@ export function CoachMessage({
           isOpen={isConfirming}
           title={t('report.title')}
           message={t('report.message')}
-          confirmLabel={t('report.action')}
+          confirmLabel={t('report.confirm')}
           onConfirm={reportReply}
           onCancel={() => setIsConfirming(false)}
         />

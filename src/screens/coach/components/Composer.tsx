@@ -85,11 +85,11 @@ export function Composer({
             placeholderTextColor={colors.textSecondary}
             cursorColor={colors.accent}
             keyboardAppearance={colorScheme}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={1.6}
             value={draft}
             onChangeText={onChangeDraft}
             className="max-h-28 min-h-11 flex-1 rounded-[22px] px-3.5 py-[11px]"
-            style={[TEXT_STYLES.body, {color: colors.textPrimary}]}
+            style={[TEXT_STYLES.body, {color: colors.textPrimary, outlineColor: colors.accent}]}
           />
           <IconButton
             icon={ArrowUp}

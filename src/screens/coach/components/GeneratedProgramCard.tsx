@@ -23,7 +23,9 @@ export function GeneratedProgramCard({program}: {program: Program}): ReactElemen
           <Text variant="cardTitle" role="heading">
             {program.title}
           </Text>
-          <Text variant="secondary">{formatEquipment(program.equipment)}</Text>
+          <Text variant="secondary" numberOfLines={3}>
+            {formatEquipment(program.equipment)}
+          </Text>
         </View>
       </View>
       <StatTiles

@@ -1,12 +1,13 @@
-import {useRef, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {Button} from '../../../components/Button';
-import {ChipRow} from '../../../components/Chip';
+
 import type {ChatHistory} from '../../../hooks/coach/useChatHistory';
 import type {MessageSender} from '../../../hooks/coach/useSendMessage';
 import {usePlanContext} from '../../../hooks/tasks/usePlanContext';
 import type {ChatMessage} from '../../../models/coach';
+import {useChatScroll} from '../useChatScroll';
 import {UserBubble} from './Bubble';
 import {CoachMessage} from './CoachMessage';
 import {OpeningMessage} from './OpeningMessage';
@@ -28,45 +29,38 @@ export function MessageList({
 }: MessageListProps): ReactElement {
   const {t} = useTranslation('coach');
   const context = usePlanContext();
-  const scrollRef = useRef<ScrollView>(null);
-  // Earlier messages are added above the viewport, so they must not scroll it to the end.
-  const isFollowingEnd = useRef(true);
   const {sentIds, outgoing, sendMessage} = sender;
   const {messages} = history;
   const firstSentIndex = messages.findIndex(({id}) => sentIds.includes(id));
   const openingIndex = firstSentIndex === -1 ? messages.length : firstSentIndex;
   const choices = firstSentIndex === -1 || outgoing ? [] : (messages.at(-1)?.choices ?? []);
 
+  const {scrollProps, showFromTop, stopFollowing} = useChatScroll(outgoing !== undefined);
+
   function renderMessage(message: ChatMessage): ReactElement {
-    return message.role === 'user' ? (
-      <UserBubble key={message.id} text={message.text} />
-    ) : (
-      <CoachMessage key={message.id} message={message} context={context} />
+    if (message.role === 'user') {
+      return <UserBubble key={message.id} text={message.text} />;
+    }
+    const isNewReply = firstSentIndex !== -1 && message === messages.at(-1);
+    return (
+      <View key={message.id} onLayout={isNewReply ? showFromTop : undefined}>
+        <CoachMessage message={message} context={context} />
+      </View>
     );
   }
 
-  function followEnd(): void {
-    if (isFollowingEnd.current || outgoing) {
-      isFollowingEnd.current = true;
-      scrollRef.current?.scrollToEnd({animated: false});
-    }
-  }
-
   function loadEarlier(): void {
-    isFollowingEnd.current = false;
+    stopFollowing();
     history.loadEarlier();
   }
 
   return (
     <View className="flex-1 overflow-hidden rounded-card">
       <ScrollView
-        ref={scrollRef}
+        {...scrollProps}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        showsVerticalScrollIndicator={false}
-        onScrollBeginDrag={() => (isFollowingEnd.current = false)}
-        onLayout={followEnd}
-        onContentSizeChange={followEnd}>
+        showsVerticalScrollIndicator={false}>
         <View className="gap-2">
           {history.hasEarlier && (
             <Button
@@ -89,7 +83,7 @@ export function MessageList({
             />
           )}
           {choices.length > 0 && (
-            <ChipRow isWrapping>
+            <View className="flex-row flex-wrap gap-x-[7px] gap-y-0.5">
               {choices.map(choice => (
                 <Button
                   key={choice}
@@ -101,7 +95,7 @@ export function MessageList({
                   onPress={() => sendMessage(choice)}
                 />
               ))}
-            </ChipRow>
+            </View>
           )}
         </View>
       </ScrollView>

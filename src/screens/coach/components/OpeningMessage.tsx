@@ -10,6 +10,8 @@ import {findLatestWorkout, getWorkoutReview} from '../../../domain/session/worko
 import {useFormatters} from '../../../hooks/useFormatters';
 import {CoachBubble} from './Bubble';
 
+const UNCHANGED_TARGET_COUNT = 3;
+
 interface OpeningMessageProps {
   context: PlanContext;
   canSend: boolean;
@@ -35,9 +37,10 @@ export function OpeningMessage({context, canSend, onSend}: OpeningMessageProps):
   }
   const {date, group, review} = latest;
   const changes = review.tasks.filter(({change}) => change);
+  const listedTasks = changes.length > 0 ? changes : review.tasks.slice(0, UNCHANGED_TARGET_COUNT);
   const lines = [
     t(changes.length > 0 ? 'review.changed' : 'review.unchanged', {count: changes.length}),
-    ...changes.map(({entry, nextTarget}) =>
+    ...listedTasks.map(({entry, nextTarget}) =>
       t('review.line', {
         name: entry.task.exerciseName,
         target: formatTarget(nextTarget, entry.exercise),
@@ -58,7 +61,7 @@ export function OpeningMessage({context, canSend, onSend}: OpeningMessageProps):
         </Text>
         <Text variant="bodySmall">{lines.join('\n')}</Text>
       </View>
-      <View className="-my-1 flex-row flex-wrap gap-x-2">
+      <View className="-my-1 flex-row flex-wrap gap-x-2 gap-y-0.5">
         {review.tasks.length + review.suggestions.length > 0 && (
           <Button
             label={t('review.open')}

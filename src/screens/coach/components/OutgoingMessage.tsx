@@ -29,7 +29,7 @@ export function OutgoingMessage({
           <Text variant="bodySmall" color="danger" role="alert">
             {t(`chat.failure.${failure}`, {limit: DAILY_MESSAGE_LIMIT})}
           </Text>
-          <View className="-my-1 flex-row flex-wrap gap-x-2">
+          <View className="-my-1 flex-row flex-wrap gap-x-2 gap-y-0.5">
             <Button
               label={t('common:actions.retry')}
               variant="tinted"

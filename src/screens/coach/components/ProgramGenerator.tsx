@@ -76,11 +76,11 @@ export function ProgramGenerator(): ReactElement {
         }
         footer={
           <GenerationFooter status={status} failure={failure}>
-            <View className="flex-row gap-2">
+            <View className="flex-row flex-wrap gap-2">
               <Button
                 label={t('generate.regenerate')}
                 variant="surface"
-                className="flex-1"
+                className="grow"
                 isDisabled={!canGenerate}
                 onPress={() => generateProgram(result.options)}
               />

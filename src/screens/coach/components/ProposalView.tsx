@@ -42,19 +42,19 @@ function ProposalActions({
   switch (status) {
     case 'pending':
       return (
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             label={t('proposal.dismiss')}
             variant="neutral"
             size="medium"
-            className="flex-1"
+            className="grow"
             isDisabled={isBusy}
             onPress={dismissProposal}
           />
           <Button
             label={t('proposal.apply')}
             size="medium"
-            className="flex-1"
+            className="grow"
             isLoading={isBusy}
             onPress={applyProposal}
           />
