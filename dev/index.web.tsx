@@ -10,6 +10,7 @@ import {PreviewPermissions} from './panel/PreviewPermissions';
 import {createPreviewServices} from './previewServices';
 import {isFirstDownloadDone} from './seed/firstDownload';
 import {blockRequestsWhileOffline} from './standIns/connectivity';
+import {createFontScaleStandIn} from './standIns/fontScale';
 
 // `?panel=hidden` hides the panel, and `?today=2027-01-11` fixes the date.
 const query = new URLSearchParams(window.location.search);
@@ -22,6 +23,7 @@ blockRequestsWhileOffline(services.connectivity, listEmulatorOrigins(ports));
 window.tickset = {
   services,
   navigationRef,
+  enlargeText: createFontScaleStandIn(),
   isFirstDownloadDone: uid => isFirstDownloadDone(services.storage, uid),
   async signIn(email, password) {
     await signInWithEmailAndPassword(services.firebase.auth, email, password);

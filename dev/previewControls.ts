@@ -6,6 +6,7 @@ import type {PreviewServices} from './previewServices';
 export interface PreviewControls {
   services: PreviewServices;
   navigationRef: NavigationContainerRefWithCurrent<RootStackParamList>;
+  enlargeText(fontScale: number): void;
   signIn(email: string, password: string): Promise<void>;
   isFirstDownloadDone(uid: string): Promise<boolean>;
 }

@@ -17,14 +17,15 @@ interface AppProps {
 export function App({services, navigationRef}: AppProps): ReactElement {
   return (
     <AppProviders services={services}>
-      <ErrorBoundary FallbackComponent={CrashNotice}>
-        <SessionProvider>
-          <ReminderSchedulerProvider>
-            <SessionRouter navigationRef={navigationRef} />
-          </ReminderSchedulerProvider>
-        </SessionProvider>
-      </ErrorBoundary>
-      <ToastHost />
+      <ToastHost>
+        <ErrorBoundary FallbackComponent={CrashNotice}>
+          <SessionProvider>
+            <ReminderSchedulerProvider>
+              <SessionRouter navigationRef={navigationRef} />
+            </ReminderSchedulerProvider>
+          </SessionProvider>
+        </ErrorBoundary>
+      </ToastHost>
     </AppProviders>
   );
 }

@@ -12,6 +12,8 @@ import {Award} from './icons';
 import {Text} from './Text';
 
 const VISIBLE_DURATION_MS = 4000;
+/** Keeps the title line and its buttons visible. */
+const HEADER_CLEARANCE = 72;
 
 /** Awards badges on every screen, and shows each new one briefly without blocking touches. */
 export function BadgeCelebration(): ReactElement | null {
@@ -41,14 +43,18 @@ export function BadgeCelebration(): ReactElement | null {
       key={badge.code}
       entering={FadeInUp}
       exiting={FadeOutUp}
-      style={[styles.overlay, {top: insets.top + 4}]}>
+      style={[styles.overlay, {top: insets.top + HEADER_CLEARANCE}]}>
       <View
         className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-2"
         style={{boxShadow: FLOATING_SHADOW}}>
         <CelebrationIcon icon={Award} />
         <View className="flex-1">
-          <Text variant="rowTitle">{t('badgeEarned', {title: badge.title})}</Text>
-          <Text variant="secondary">{badge.rule}</Text>
+          <Text variant="rowTitle" maxFontSizeMultiplier={1.4}>
+            {t('badgeEarned', {title: badge.title})}
+          </Text>
+          <Text variant="secondary" maxFontSizeMultiplier={1.4}>
+            {badge.rule}
+          </Text>
         </View>
       </View>
     </Animated.View>

@@ -13,6 +13,9 @@ const SIZE_CLASSES = {
   pill: 'min-h-[38px] rounded-full px-3.5 py-1',
 };
 
+/** Buttons share a row or are pinned over content, so their labels grow less than body text. */
+const MAX_FONT_SCALES = {large: 1.6, medium: 1.6, small: 1.6, pill: 1.2};
+
 export interface ButtonProps {
   label: string;
   onPress(): void;
@@ -23,6 +26,7 @@ export interface ButtonProps {
   isDisabled?: boolean;
   /** Defaults to `label`. */
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   /** Layout classes for the touch target. */
   className?: string;
 }
@@ -36,6 +40,7 @@ export function Button({
   isLoading = false,
   isDisabled = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier = MAX_FONT_SCALES[size],
   className = '',
 }: ButtonProps): ReactElement {
   const {colors} = useTheme();
@@ -56,6 +61,7 @@ export function Button({
         <Text
           variant={isCompact ? 'label' : 'rowTitle'}
           color={color}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
           className="shrink text-center">
           {label}
         </Text>

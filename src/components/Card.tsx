@@ -24,7 +24,7 @@ export function Card({
       className={`rounded-card bg-surface ${PADDING_CLASSES[padding]} ${className}`}
       {...viewProps}>
       {title !== undefined && (
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
           <Text variant="cardTitle" role="heading" className="shrink">
             {title}
           </Text>

@@ -3,8 +3,10 @@ import {Pressable, View} from 'react-native';
 import {Icon} from './Icon';
 import {ChevronRight} from './icons';
 import {RowLabel, type RowLabelProps} from './RowLabel';
+import {useIsTextLarge} from './useIsTextLarge';
 
 interface InsetRowProps extends RowLabelProps {
+  /** A decorative picture. With large text its width goes to the text. */
   leading?: ReactNode;
   /** Rendered outside the pressable area, so that it can be a control of its own. */
   trailing?: ReactNode;
@@ -24,10 +26,12 @@ export function InsetRow({
   accessibilityLabel,
   onPress,
 }: InsetRowProps): ReactElement {
-  const contentClassName = `min-h-[62px] flex-1 flex-row items-center gap-2.5 py-1.5 pr-2 ${leading ? 'pl-1.5' : 'pl-3.5'}`;
+  const isTextLarge = useIsTextLarge();
+  const picture = isTextLarge ? null : leading;
+  const contentClassName = `min-h-[62px] flex-1 flex-row items-center gap-2.5 py-1.5 pr-2 ${picture ? 'pl-1.5' : 'pl-3.5'}`;
   const content = (
     <>
-      {leading}
+      {picture}
       <RowLabel title={title} subtitle={subtitle} tag={tag} />
       {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
     </>

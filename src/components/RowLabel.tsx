@@ -14,7 +14,7 @@ export function RowLabel({title, subtitle, tag}: RowLabelProps): ReactElement {
   return (
     <View className="flex-1">
       <View className="flex-row flex-wrap items-center gap-x-1.5">
-        <Text variant="rowTitle" className="shrink">
+        <Text variant="rowTitle" className="max-w-full shrink">
           {title}
         </Text>
         {tag}

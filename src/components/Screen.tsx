@@ -3,7 +3,7 @@ import type {ReactElement, ReactNode, Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Dock} from './Dock';
+import {BottomBar} from './BottomBar';
 import {IconButton} from './IconButton';
 import {ChevronLeft} from './icons';
 import {ScreenFrame} from './ScreenFrame';
@@ -80,12 +80,11 @@ export function Screen({
           )}
         </View>
       </View>
-      <View
+      <BottomBar
         className="gap-2 px-2.5 pt-2"
         style={{paddingBottom: isKeyboardVisible ? 8 : Math.max(insets.bottom, 10)}}>
-        {!isKeyboardVisible && <Dock />}
         {footer}
-      </View>
+      </BottomBar>
     </ScreenFrame>
   );
 }

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Pressable} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {Icon} from './Icon';
 import {ChevronRight, type IconComponent} from './icons';
 import {Text} from './Text';
@@ -29,14 +29,16 @@ export function SettingsRow({
       onPress={onPress}
       className="min-h-12 flex-row items-center gap-3 py-2 active:opacity-60">
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />}
-      <Text color={isDestructive ? 'danger' : 'textPrimary'} className="flex-1">
-        {label}
-      </Text>
-      {value !== undefined && (
-        <Text variant="secondary" className="max-w-[40%] text-right">
-          {value}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text color={isDestructive ? 'danger' : 'textPrimary'} className="shrink">
+          {label}
         </Text>
-      )}
+        {value !== undefined && (
+          <Text variant="secondary" className="shrink">
+            {value}
+          </Text>
+        )}
+      </View>
       {hasChevron && <Icon icon={ChevronRight} size={18} color="textSecondary" />}
     </Pressable>
   );

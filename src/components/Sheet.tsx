@@ -89,7 +89,7 @@ function OpenSheet({
   const content = (
     <UnsavedChangesContext value={setHasUnsavedChanges}>
       <View className="flex-row items-center gap-2 pl-4 pr-3">
-        <Text variant="headline" role="heading" className="flex-1">
+        <Text variant="headline" role="heading" maxFontSizeMultiplier={1.4} className="flex-1">
           {title}
         </Text>
         <IconButton
@@ -137,7 +137,7 @@ function OpenSheet({
             enablePanDownToClose={!hasUnsavedChanges}
             onClose={onClose}
             backgroundStyle={[styles.background, {backgroundColor: colors.surface}]}
-            handleIndicatorStyle={[styles.handle, {backgroundColor: colors.border}]}>
+            handleComponent={SheetHandle}>
             {size === 'tall' ? (
               content
             ) : (
@@ -157,6 +157,15 @@ function OpenSheet({
   );
 }
 
+/** Unlike the library's handle it is not announced as a control: the Close button is the control. */
+function SheetHandle(): ReactElement {
+  return (
+    <View className="items-center py-2.5">
+      <View className="h-[5px] w-[38px] rounded-full bg-border" />
+    </View>
+  );
+}
+
 /** Subscribes once, so that the sheet that opened last receives Android's back button first. */
 function BackButtonListener({onPress}: {onPress(): void}): null {
   const handlePress = useEffectEvent(onPress);
@@ -172,5 +181,4 @@ function BackButtonListener({onPress}: {onPress(): void}): null {
 
 const styles = StyleSheet.create({
   background: {borderRadius: 0, borderTopLeftRadius: 24, borderTopRightRadius: 24},
-  handle: {width: 38, height: 5},
 });

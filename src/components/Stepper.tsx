@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {IconButton} from './IconButton';
 import {Minus, Plus} from './icons';
 import {Text} from './Text';
+import {useIsTextLarge} from './useIsTextLarge';
 
 interface StepperProps {
   label: string;
@@ -26,9 +27,10 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactElement {
   const {t} = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-      <Text className="min-w-24 flex-1">{label}</Text>
+      <Text className={isTextLarge ? 'w-full' : 'min-w-24 flex-1'}>{label}</Text>
       <View className="flex-row items-center">
         <IconButton
           icon={Minus}

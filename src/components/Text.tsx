@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import type {ColorToken} from '../themes/palettes';
-import {TEXT_STYLES, type TextVariant} from '../themes/typography';
+import {getMaxFontScale, TEXT_STYLES, type TextVariant} from '../themes/typography';
 import {useTheme} from '../themes/useTheme';
 
 export interface TextProps extends NativeTextProps {
@@ -10,13 +10,19 @@ export interface TextProps extends NativeTextProps {
   color?: ColorToken;
 }
 
-export function Text({variant = 'body', color, style, ...textProps}: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  color,
+  style,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
+  ...textProps
+}: TextProps): ReactElement {
   const {colors} = useTheme();
   const defaultColor =
     variant === 'secondary' || variant === 'caption' ? 'textSecondary' : 'textPrimary';
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[TEXT_STYLES[variant], {color: colors[color ?? defaultColor]}, style]}
     />

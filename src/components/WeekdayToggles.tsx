@@ -30,7 +30,10 @@ export function WeekdayToggles({value, onChange}: WeekdayTogglesProps): ReactEle
             className="flex-1 px-[3px] active:opacity-70">
             <View
               className={`min-h-11 items-center justify-center rounded-row ${isSelected ? 'bg-accent' : 'bg-surface-inset'}`}>
-              <Text variant="label" color={isSelected ? 'surface' : 'textPrimary'}>
+              <Text
+                variant="label"
+                maxFontSizeMultiplier={1.3}
+                color={isSelected ? 'surface' : 'textPrimary'}>
                 {t(`weekdays.initial.${weekday}`)}
               </Text>
             </View>

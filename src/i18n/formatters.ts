@@ -12,7 +12,7 @@ import type {UnitSystem} from '../models/profile';
 import type {Amount, Target} from '../models/target';
 
 type ExerciseTraits = Pick<Exercise, 'isAssisted' | 'isPerSide'>;
-export type DateStyle = 'long' | 'short' | 'withYear' | 'weekday' | 'month';
+export type DateStyle = 'long' | 'short' | 'withYear' | 'weekday' | 'month' | 'shortMonth';
 
 export interface ChangeText {
   /** "Up 2.5 kg: your last two sessions felt easy". */

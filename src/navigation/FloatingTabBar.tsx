@@ -5,12 +5,13 @@ import {
 import {useContext, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
-import {Dock} from '../components/Dock';
+import {BottomBar} from '../components/BottomBar';
 import {Icon} from '../components/Icon';
 import {ChartLine, Dumbbell, ListChecks, MessageCircle, UserRound} from '../components/icons';
 import {useTabBarOffset} from '../components/TabScreen';
 import {Text} from '../components/Text';
 import {useIsKeyboardVisible} from '../components/useIsKeyboardVisible';
+import {hideToast} from '../lib/toast';
 import {FLOATING_SHADOW} from '../themes/palettes';
 import {FONT_FAMILIES} from '../themes/typography';
 import type {TabParamList} from './types';
@@ -32,6 +33,7 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps): ReactEle
   function selectTab(route: (typeof state.routes)[number]): void {
     const event = navigation.emit({type: 'tabPress', target: route.key, canPreventDefault: true});
     if (!event.defaultPrevented) {
+      hideToast();
       navigation.navigate(route.name);
     }
   }
@@ -42,8 +44,10 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps): ReactEle
       onLayout={event => setTabBarHeight?.(event.nativeEvent.layout.height)}
       className="absolute inset-x-0 bottom-0">
       {!isKeyboardVisible && (
-        <View pointerEvents="box-none" className="gap-2 px-4" style={{paddingBottom: bottomOffset}}>
-          <Dock />
+        <BottomBar
+          pointerEvents="box-none"
+          className="gap-2 px-4"
+          style={{paddingBottom: bottomOffset}}>
           <View
             role="tablist"
             className="min-h-[62px] flex-row rounded-[40px] border border-border bg-surface px-2"
@@ -67,7 +71,7 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps): ReactEle
                     variant="caption"
                     color={color}
                     numberOfLines={1}
-                    maxFontSizeMultiplier={1.1}
+                    maxFontSizeMultiplier={1}
                     style={isSelected && {fontFamily: FONT_FAMILIES.medium}}>
                     {t(`tabs.${name}`)}
                   </Text>
@@ -75,7 +79,7 @@ export function FloatingTabBar({state, navigation}: BottomTabBarProps): ReactEle
               );
             })}
           </View>
-        </View>
+        </BottomBar>
       )}
     </View>
   );

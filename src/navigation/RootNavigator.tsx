@@ -1,5 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
+import {hideToast} from '../lib/toast';
 import {accountRoutes} from '../screens/account/routes';
 import {coachRoutes} from '../screens/coach/routes';
 import {exercisesRoutes} from '../screens/exercises/routes';
@@ -17,6 +18,9 @@ import type {RootStackParamList} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+// From iOS 26 the back swipe starts anywhere by default, and would cancel a drag across a chart.
+const SCREEN_OPTIONS = {headerShown: false, fullScreenGestureEnabled: false};
+
 const STACK_ROUTES = [
   ...sessionRoutes,
   ...historyRoutes,
@@ -32,8 +36,21 @@ const STACK_ROUTES = [
 ];
 
 export function RootNavigator(): ReactElement {
+  const routeCount = useRef(1);
+
+  // A toast belongs to the screen that a push covers. One that confirms a save outlives the pop.
+  function hideToastOnPush({data: {state}}: {data: {state: {routes: unknown[]}}}): void {
+    if (state.routes.length > routeCount.current) {
+      hideToast();
+    }
+    routeCount.current = state.routes.length;
+  }
+
   return (
-    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{headerShown: false}}>
+    <Stack.Navigator
+      screenListeners={{state: hideToastOnPush}}
+      screenLayout={renderScreenLayout}
+      screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {STACK_ROUTES.map(route => (
         <Stack.Screen key={route.name} {...route} />

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {BadgeCelebration} from '../components/BadgeCelebration';
-import {DockContext} from '../components/Dock';
+import {DockContext} from '../components/BottomBar';
 import {RestTimerBar} from '../components/session/RestTimerBar';
 import {SheetHost} from '../components/SheetHost';
 import {CatalogProvider} from '../hooks/catalog/CatalogProvider';

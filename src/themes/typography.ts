@@ -26,5 +26,13 @@ export const TEXT_STYLES = {
 
 export type TextVariant = keyof typeof TEXT_STYLES;
 
+const MAX_FONT_SCALE = 2;
+const MAX_SCALED_FONT_SIZE = 34;
+
+/** Body text doubles. Headings grow less, as in the system's own type scale, so that words fit. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / TEXT_STYLES[variant].fontSize);
+}
+
 /** Keeps a changing number from shifting the layout. */
 export const TABULAR_NUMBERS: TextStyle = {fontVariant: ['tabular-nums']};

@@ -14,6 +14,7 @@ import {
   type IconComponent,
 } from '../icons';
 import {Text} from '../Text';
+import {useIsTextLarge} from '../useIsTextLarge';
 
 export const GOAL_ICONS: Record<GoalType, IconComponent> = {
   strength: Dumbbell,
@@ -32,6 +33,7 @@ interface GoalTypePickerProps {
 
 export function GoalTypePicker({role, selectedTypes, onPress}: GoalTypePickerProps): ReactElement {
   const {t} = useTranslation();
+  const widthClass = useIsTextLarge() ? 'w-full' : 'basis-2/5';
   return (
     <View className="flex-row flex-wrap gap-[7px]">
       {GOAL_TYPES.map(type => {
@@ -42,7 +44,7 @@ export function GoalTypePicker({role, selectedTypes, onPress}: GoalTypePickerPro
             role={role}
             aria-checked={isSelected}
             onPress={() => onPress(type)}
-            className={`grow basis-2/5 gap-1.5 rounded-row border-2 p-2.5 active:opacity-70 ${isSelected ? 'border-accent bg-accent-tint' : 'border-surface-inset bg-surface-inset'}`}>
+            className={`grow ${widthClass} gap-1.5 rounded-row border-2 p-2.5 active:opacity-70 ${isSelected ? 'border-accent bg-accent-tint' : 'border-surface-inset bg-surface-inset'}`}>
             <View className="flex-row justify-between">
               <Icon icon={GOAL_ICONS[type]} color="accent" />
               {isSelected && <Icon icon={CircleCheck} size={20} color="accent" />}

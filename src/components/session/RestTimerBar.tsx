@@ -12,6 +12,7 @@ import {ProgressRing} from '../ProgressRing';
 import {Text} from '../Text';
 
 const ADJUSTMENT_SECONDS = 15;
+const BUTTON_PROPS = {variant: 'tinted', size: 'small', maxFontSizeMultiplier: 1.2} as const;
 
 /** Renders nothing unless a rest is running. */
 export function RestTimerBar(): ReactElement | null {
@@ -26,22 +27,19 @@ export function RestTimerBar(): ReactElement | null {
       <Button
         label={t('rest.less')}
         accessibilityLabel={t('rest.lessLabel')}
-        variant="tinted"
-        size="small"
+        {...BUTTON_PROPS}
         onPress={() => extendRest(-ADJUSTMENT_SECONDS)}
       />
       <Button
         label={t('rest.more')}
         accessibilityLabel={t('rest.moreLabel')}
-        variant="tinted"
-        size="small"
+        {...BUTTON_PROPS}
         onPress={() => extendRest(ADJUSTMENT_SECONDS)}
       />
       <Button
         label={t('rest.skip')}
         accessibilityLabel={t('rest.skipLabel')}
-        variant="tinted"
-        size="small"
+        {...BUTTON_PROPS}
         onPress={stopRest}
       />
     </View>

@@ -32,7 +32,7 @@ export function AccountScreen(): ReactElement {
         </GradientTile>
         <View className="flex-1">
           <Text variant="secondary">{t('signedInAs')}</Text>
-          <Text variant="rowTitle" numberOfLines={2}>
+          <Text variant="rowTitle" maxFontSizeMultiplier={1.4}>
             {user?.email}
           </Text>
         </View>

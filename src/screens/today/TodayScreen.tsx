@@ -36,7 +36,7 @@ export function TodayScreen(): ReactElement {
       subtitle={formatDate(date, isToday ? 'long' : 'withYear')}
       actions={
         <>
-          <StreakPill length={getActiveStreakLength(summary.latestStreak, today)} />
+          {isToday && <StreakPill length={getActiveStreakLength(summary.latestStreak, today)} />}
           <IconButton
             icon={Plus}
             variant="filled"

@@ -45,7 +45,7 @@ export const scenes: Scene[] = [
     name: 'all-done',
     user: createPushUpSeed(),
     async prepare(app) {
-      await app.swipe(app.page.getByRole('button', {name: /^Push-up/}), 'right');
+      await completeTask(app, 'Push-up');
       await app.page.getByText(/New badge/).waitFor();
     },
   },

@@ -110,6 +110,20 @@ export class PreviewApp {
     await this.interceptRequests(pattern, 'fail');
   }
 
+  /** Leaves later reads of stored weeks unanswered, or fails them. */
+  async interceptWeekReads(outcome: 'hold' | 'fail'): Promise<void> {
+    await this.page.evaluate(isFailing => {
+      const {storage} = window.tickset.services;
+      const multiGet = storage.multiGet.bind(storage);
+      storage.multiGet = keys => {
+        if (!keys.some(key => key.includes('dailyTasks/'))) {
+          return multiGet(keys);
+        }
+        return isFailing ? Promise.reject(new Error('Read failure')) : new Promise(() => {});
+      };
+    }, outcome === 'fail');
+  }
+
   async swipe(locator: Locator, direction: 'left' | 'right'): Promise<void> {
     await locator.hover();
     const {x, y, width, height} = (await locator.boundingBox())!;
@@ -122,6 +136,11 @@ export class PreviewApp {
   async setPhoneSize({width, height, insets}: PhoneSize): Promise<void> {
     await this.page.setViewportSize({width, height});
     await this.cdpSession.send('Emulation.setSafeAreaInsetsOverride', {insets});
+  }
+
+  /** Applies until the page closes. Each text is limited by its `maxFontSizeMultiplier`. */
+  async enlargeText(fontScale: number): Promise<void> {
+    await this.page.evaluate(scale => window.tickset.enlargeText(scale), fontScale);
   }
 
   async close(): Promise<void> {

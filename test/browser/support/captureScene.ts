@@ -12,6 +12,7 @@ const CONTACT_SHEET_GAP = 16;
 /** Covers the longest transition: a sheet that moves to its new height. */
 const RESIZE_DELAY_MS = 700;
 const THEME_DELAY_MS = 300;
+const LARGE_FONT_SCALE = 2;
 
 interface Screenshot {
   filePath: string;
@@ -56,8 +57,23 @@ async function captureVariants(
   return screenshots;
 }
 
+async function captureLargeText(
+  app: PreviewApp,
+  scene: Scene,
+  outputDirectory: string,
+): Promise<Screenshot> {
+  await app.setPhoneSize(SMALL_PHONE);
+  await app.page.emulateMedia({colorScheme: 'light'});
+  await app.enlargeText(LARGE_FONT_SCALE);
+  await app.page.waitForTimeout(RESIZE_DELAY_MS);
+  await scene.afterResize?.(app);
+  const filePath = path.join(outputDirectory, `${SMALL_PHONE.width}-large-text.png`);
+  await app.page.screenshot({path: filePath});
+  return {filePath, width: SMALL_PHONE.width};
+}
+
 /**
- * Writes four screenshots into `outputDirectory` and their contact sheet to `outputDirectory`.png.
+ * Writes five screenshots into `outputDirectory` and their contact sheet to `outputDirectory`.png.
  * If the scene fails, the page as it stood is in failure.png.
  */
 export async function captureScene(
@@ -77,6 +93,7 @@ export async function captureScene(
     }
     await scene.prepare(app);
     const screenshots = await captureVariants(app, scene, outputDirectory);
+    screenshots.push(await captureLargeText(app, scene, outputDirectory));
     await writeContactSheet(screenshots, `${outputDirectory}.png`);
   } catch (error) {
     await app.page.screenshot({path: path.join(outputDirectory, 'failure.png')});

@@ -9,6 +9,7 @@ import {AccentText} from '../../../components/AccentText';
 import {Icon} from '../../../components/Icon';
 import {UserRound} from '../../../components/icons';
 import {Text} from '../../../components/Text';
+import {useIsTextLarge} from '../../../components/useIsTextLarge';
 import {getActiveStreakLength} from '../../../domain/streak';
 import {useProfile} from '../../../hooks/store/useProfile';
 import {usePlanContext} from '../../../hooks/tasks/usePlanContext';
@@ -19,19 +20,22 @@ export function IdentityCard(): ReactElement {
   const navigation = useNavigation();
   const {displayName, experience} = useProfile();
   const syncLabel = useSyncStatusLabel();
+  const isTextLarge = useIsTextLarge();
   const [initial] = displayName ?? '';
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-2.5">
-        <GradientTile className="h-14 w-14 rounded-full">
-          {initial ? (
-            <Text aria-hidden variant="headline" color="surface" maxFontSizeMultiplier={1.3}>
-              {initial.toUpperCase()}
-            </Text>
-          ) : (
-            <Icon icon={UserRound} size={26} color="surface" />
-          )}
-        </GradientTile>
+        {!isTextLarge && (
+          <GradientTile className="h-14 w-14 rounded-full">
+            {initial ? (
+              <Text aria-hidden variant="headline" color="surface" maxFontSizeMultiplier={1.3}>
+                {initial.toUpperCase()}
+              </Text>
+            ) : (
+              <Icon icon={UserRound} size={26} color="surface" />
+            )}
+          </GradientTile>
+        )}
         <View className="flex-1">
           <AccentText numberOfLines={2}>{displayName ?? t('identity.noName')}</AccentText>
           <Text variant="secondary">{`${t(`common:experience.${experience}`)} · ${syncLabel}`}</Text>

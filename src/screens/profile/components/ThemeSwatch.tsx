@@ -44,7 +44,7 @@ export function ThemeSwatch({themeName, isSelected, onPress}: ThemeSwatchProps):
         </View>
       </View>
       <View className="min-h-9 flex-row items-center justify-between px-2">
-        <Text variant="label" className="shrink">
+        <Text variant="label" maxFontSizeMultiplier={1.6} className="shrink">
           {t(`appearance.themes.${themeName}`)}
         </Text>
         {isSelected && <Icon icon={CircleCheck} size={20} color="accent" />}

@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 import {ProgressRing} from '../../../components/ProgressRing';
 import {Text} from '../../../components/Text';
+import {useIsTextLarge} from '../../../components/useIsTextLarge';
 import {addDays, listDates} from '../../../domain/dates';
 import {getDailySamples} from '../../../domain/health/samples';
 import {filterByRange} from '../../../domain/progress/chartPoints';
@@ -11,13 +12,12 @@ import {roundToStep} from '../../../domain/units';
 import type {HealthCardProps} from './healthCardProps';
 
 const SLEEP_NIGHT_COUNT = 7;
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
 
 /** Today's recovery and the last week's sleep. Either opens the check-in. */
 export function CheckInTiles(props: HealthCardProps): ReactElement {
-  const {fontScale} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   return (
-    <View className={`gap-2.5 ${fontScale > MAX_SIDE_BY_SIDE_FONT_SCALE ? '' : 'flex-row'}`}>
+    <View className={`gap-2.5 ${isTextLarge ? '' : 'flex-row'}`}>
       <RecoveryTile {...props} />
       <SleepTile {...props} />
     </View>

@@ -48,7 +48,7 @@ export const SetRowView = memo(function SetRowContent({
 
   return (
     <View className={`rounded-row ${isLogged ? 'bg-success-tint' : ''}`}>
-      <View className="min-h-[50px] flex-row items-center gap-1">
+      <View className="min-h-[52px] flex-row items-center gap-1">
         <Pressable
           role="button"
           aria-label={t('sets.options', {name})}
@@ -58,7 +58,7 @@ export const SetRowView = memo(function SetRowContent({
             variant="rowTitle"
             color={set.kind === 'working' ? 'textPrimary' : 'warning'}
             maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-            className="w-9 text-center">
+            className="w-10 text-center">
             {set.kind === 'working' ? setNumber : t(`sets.initials.${set.kind}`)}
           </Text>
           {isRecord ? (
@@ -159,7 +159,7 @@ function SetInput({
 const styles = StyleSheet.create({
   // The border of the container shows the focus. A line height would push the text off centre on iOS.
   input: {
-    minHeight: 42,
+    minHeight: 44,
     padding: 0,
     textAlign: 'center',
     lineHeight: undefined,

@@ -35,7 +35,7 @@ export function SetTableHeader({columns, exercise}: SetTableHeaderProps): ReactE
   return (
     <View aria-hidden className="flex-row gap-1 pr-12 pt-0.5">
       <View className="flex-1 flex-row">
-        <Text {...TEXT_PROPS} className="w-9 text-center">
+        <Text {...TEXT_PROPS} className="w-10 text-center">
           {t('sets.set')}
         </Text>
         <Text {...TEXT_PROPS} className="flex-1">

@@ -48,6 +48,7 @@ export const TargetCard = memo(function TargetCardContent({
             label={t('howTo')}
             variant="surface"
             size="small"
+            maxFontSizeMultiplier={1.2}
             onPress={() => navigation.navigate('ExerciseGuide', {exerciseId: exercise.id})}
           />
         </ExerciseDemo>

@@ -8,6 +8,7 @@ import {IconButton} from '../../../components/IconButton';
 import {Undo2} from '../../../components/icons';
 import {EffortRow} from '../../../components/tasks/EffortRow';
 import {TaskMenu} from '../../../components/tasks/TaskMenu';
+import {useIsTextLarge} from '../../../components/useIsTextLarge';
 import type {PlanEntry} from '../../../domain/dayPlan';
 import {isWeightMissing} from '../../../domain/resolveTarget';
 import {useTaskActions} from '../../../hooks/tasks/useTaskActions';
@@ -30,6 +31,7 @@ export const TaskRow = memo(function TaskRowView({
 }: TaskRowProps): ReactElement {
   const {t} = useTranslation(['today', 'common']);
   const navigation = useNavigation();
+  const isTextLarge = useIsTextLarge();
   const {completeTask, skipTask, reopenTask, rateTask} = useTaskActions();
   // The menu is not mounted until it first opens, which keeps a long list cheap.
   const [menuState, setMenuState] = useState<'unmounted' | 'open' | 'closed'>('unmounted');
@@ -83,8 +85,8 @@ export const TaskRow = memo(function TaskRowView({
               }
               onPress={isPreview ? openMenu : openDetail}
               onLongPress={openMenu}
-              className="min-h-[62px] flex-1 flex-row items-center gap-2.5 p-1.5 active:opacity-60">
-              <ExerciseThumbnail exerciseId={task.exerciseId} />
+              className={`min-h-[62px] flex-1 flex-row items-center gap-2.5 p-1.5 active:opacity-60 ${isTextLarge ? 'pl-3.5' : ''}`}>
+              {!isTextLarge && <ExerciseThumbnail exerciseId={task.exerciseId} />}
               <TaskRowText entry={entry} />
             </Pressable>
             {task.status === 'skipped' && (
