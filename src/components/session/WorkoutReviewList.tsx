@@ -59,7 +59,7 @@ interface SuggestionRowProps {
 }
 
 function SuggestionRow({
-  suggestion: {kind, exerciseName, replacement},
+  suggestion: {kind, exerciseName, replacement, target},
   onApply,
   onDismiss,
 }: SuggestionRowProps): ReactElement {
@@ -72,7 +72,7 @@ function SuggestionRow({
         {t(`suggestion.${kind}`, {
           name: exerciseName,
           replacement: exercise?.name,
-          target: formatTarget(replacement, exercise),
+          target: formatTarget(target, exercise),
         })}
       </Text>
       <View className="flex-row gap-2">

@@ -1,10 +1,12 @@
 import type {DailyTask} from '../../models/dailyTask';
 import type {Target} from '../../models/target';
 import type {WorkoutTask} from '../../models/workout';
+import {addDays} from '../dates';
 import type {PlanContext, PlanEntry} from '../dayPlan';
 import {compareByCompletion} from '../historySummary';
 import {getProgressionKey, getWorkoutTaskPrescription} from '../prescription';
 import {isTargetHit, MAX_EASY_EFFORT, MAX_EFFORT} from '../progression';
+import {resolveTarget} from '../resolveTarget';
 import {getBestOneRepMax} from '../sets';
 import {findSubstitutes, replaceExercise} from '../substitutes';
 import {floorToWeightStep} from '../targetStep';
@@ -23,6 +25,8 @@ export interface Suggestion {
   exerciseName: string;
   /** The workout task as it would be after the change. */
   replacement: WorkoutTask;
+  /** The target that the next session would have. */
+  target: Target;
 }
 
 /** `nextTarget` is the target that the task would have next time without the suggestion. */
@@ -42,13 +46,23 @@ export function findSuggestion(
   const change =
     findSkipChange(entry, workoutTask, attempts, context) ??
     findLoadChange(entry, {...workoutTask, ...nextTarget}, attempts, context);
-  return (
-    change && {
-      id: `${change.kind}/${entry.task.id}`,
-      exerciseName: entry.task.exerciseName,
-      ...change,
-    }
-  );
+  if (!change) {
+    return undefined;
+  }
+  // The numbers may equal the prescribed ones, so only the date excludes the sessions so far.
+  const replacement = {...change.replacement, prescribedDate: addDays(entry.task.date, 1)};
+  const {target} = resolveTarget(getWorkoutTaskPrescription(replacement), {
+    summary: context.summary,
+    exercise: context.exercises.get(replacement.exerciseId),
+    unitSystem: context.data.profile?.unit ?? 'metric',
+  });
+  return {
+    id: `${change.kind}/${entry.task.id}`,
+    kind: change.kind,
+    exerciseName: entry.task.exerciseName,
+    replacement,
+    target,
+  };
 }
 
 type Change = Pick<Suggestion, 'kind' | 'replacement'>;

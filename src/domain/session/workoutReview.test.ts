@@ -8,31 +8,43 @@ import {
 } from '../../../test/support/records';
 import {addDays} from '../dates';
 import {createPlanContext, getDayPlan} from '../dayPlan';
+import {getProgressionKey} from '../prescription';
 import {getWorkoutReview} from './workoutReview';
 
+const TOMORROW = addDays(TEST_DATE, 1);
 const target = {sets: 3, reps: 5, weightKg: 60};
 const exercises = new Map(
   ['squat', 'front_squat'].map(id => [id, createExercise({id, needsWeight: true})]),
 );
 
 /** `sessions` are oldest first, on consecutive days that end today. */
-function reviewSessions(sessions) {
+function createContext(sessions, workoutTask = {}) {
   const tasks = sessions.map((session, index) =>
     createDoneTask({
       exerciseId: 'squat',
       target,
+      progressionKey: getProgressionKey({exerciseId: 'squat', target}),
       workoutId: 'workout',
       workoutTaskId: 'first',
       date: addDays(TEST_DATE, index + 1 - sessions.length),
       ...session,
     }),
   );
-  const workoutTasks = [createWorkoutTask({id: 'first', exerciseId: 'squat', ...target})];
-  const context = createPlanContext(
-    createTrainingData({tasks, workouts: [createWorkout()], workoutTasks}),
+  const workoutTasks = [
+    createWorkoutTask({id: 'first', exerciseId: 'squat', ...target, ...workoutTask}),
+  ];
+  const workouts = [
+    createWorkout({schedule: {weekdays: [], dates: [TOMORROW], startDate: TEST_DATE}}),
+  ];
+  return createPlanContext(
+    createTrainingData({tasks, workouts, workoutTasks}),
     exercises,
     TEST_DATE,
   );
+}
+
+function reviewSessions(sessions) {
+  const context = createContext(sessions);
   return getWorkoutReview(getDayPlan(TEST_DATE, context).groups[0], context);
 }
 
@@ -68,4 +80,20 @@ test.each([
   ],
 ])('suggests nothing after %s', (_, sessions) => {
   expect(reviewSessions(sessions).suggestions).toEqual([]);
+});
+
+test.each([
+  [
+    'a reset to the prescribed weight',
+    Array(4).fill({effort: 4, target: {...target, weightKg: 67.5}}),
+    {sets: 3, weightKg: 60},
+  ],
+  ['effort 5', Array(3).fill({effort: 5}), {sets: 2, weightKg: 55}],
+])('gives the next session the target that was suggested after %s', (_, sessions, expected) => {
+  const [suggestion] = reviewSessions(sessions).suggestions;
+
+  const {groups} = getDayPlan(TOMORROW, createContext(sessions, suggestion.replacement));
+
+  expect(groups[0].entries[0].task.target).toMatchObject(expected);
+  expect(suggestion.target).toMatchObject(expected);
 });

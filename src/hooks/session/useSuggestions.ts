@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod/v3';
 import type {Suggestion} from '../../domain/session/suggestions';
-import {createWorkoutDraft, getWorkoutChanges} from '../../domain/workoutRecords';
 import {showToast} from '../../lib/toast';
 import {useReportedWrite} from '../store/useReportedWrite';
 import {useStoredValue, type StoredValueDefinition} from '../useStoredValue';
@@ -30,20 +29,11 @@ export function useSuggestions(suggestions: readonly Suggestion[]): Suggestions 
   return {
     openSuggestions: isLoaded ? suggestions.filter(({id}) => !dismissedIds.includes(id)) : [],
     async applySuggestion({replacement}) {
-      const isStored = await changeWorkouts(context => {
-        const workout = context.data.workouts.find(({id}) => id === replacement.workoutId);
-        if (!workout) {
-          return {};
-        }
-        const draft = createWorkoutDraft(context.data, workout);
-        return getWorkoutChanges(
-          {
-            ...draft,
-            tasks: draft.tasks.map(task => (task.id === replacement.id ? replacement : task)),
-          },
-          context,
-        );
-      });
+      const isStored = await changeWorkouts(({data}) =>
+        data.workoutTasks.some(({id}) => id === replacement.id)
+          ? {workoutTasks: [replacement]}
+          : {},
+      );
       if (isStored) {
         showToast({message: t('suggestion.applied'), tone: 'success'});
       }
