@@ -14,7 +14,8 @@ import {getScheduledWorkouts} from './schedule';
 import {getCountedSets} from './sets';
 import {getStoredTasks} from './taskQueries';
 
-const MAX_IDLE_MS = 3 * 60 * 60 * 1000;
+/** A longer time without a set ends a workout. */
+export const MAX_IDLE_MS = 3 * 60 * 60 * 1000;
 
 export interface DayTotals {
   taskCount: number;

@@ -5,13 +5,13 @@ import {useFormatters} from '../../hooks/useFormatters';
 
 /** Returns the duration, volume and set count, without those that are zero. */
 export function useWorkoutStats({
-  period,
+  durationMs,
   volumeKg,
   setCount,
 }: WorkoutTotals): {label: string; value: string}[] {
   const {t} = useTranslation('session');
   const {unitSystem, weightUnit} = useFormatters();
-  const minutes = period ? Math.round((period.endedAt - period.startedAt) / 60_000) : 0;
+  const minutes = Math.round(durationMs / 60_000);
   const volume = Math.round(convertFromKg(volumeKg, unitSystem));
   return [
     minutes > 0 && {label: t('summary.duration'), value: t('summary.minutes', {minutes})},

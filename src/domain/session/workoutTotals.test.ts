@@ -42,3 +42,9 @@ test('leaves warm-up sets and assistance out of the volume', () => {
     getWorkoutTotals(tasks, new Map([['assisted', createExercise({isAssisted: true})]])).volumeKg,
   ).toBe(300);
 });
+
+test('leaves the time until a task was ticked on the next morning out of the duration', () => {
+  const tasks = [BEFORE_MIDNIGHT, AFTER_MIDNIGHT, AFTER_MIDNIGHT + 8 * 3_600_000].map(completeAt);
+
+  expect(getWorkoutTotals(tasks, new Map()).durationMs).toBe(11 * 60_000);
+});
