@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useState} from 'react';
 import {useStore} from '../../contexts/StoreContext';
+import {getWeekPartitionId} from '../../db/partitions';
 import {listWeekStarts} from '../../domain/dates';
 import {useStoreSelector} from './useStoreSelector';
 
@@ -14,6 +15,12 @@ export function useLoadedWeeks(startDate: string, endDate: string): LoadedWeeks 
   const isLoaded = useStoreSelector(({weeks}) =>
     listWeekStarts(startDate, endDate).every(weekStart => weekStart in weeks),
   );
+  // A corrupt week is in `weeks` as an empty list until sync restores it.
+  const isCorrupt = useStoreSelector(({corruptPartitionKeys}) =>
+    listWeekStarts(startDate, endDate).some(weekStart =>
+      corruptPartitionKeys.includes(getWeekPartitionId(weekStart)),
+    ),
+  );
   const [hasFailed, setHasFailed] = useState(false);
 
   const loadWeeks = useCallback(() => {
@@ -27,6 +34,6 @@ export function useLoadedWeeks(startDate: string, endDate: string): LoadedWeeks 
     }
   }, [isLoaded, loadWeeks]);
 
-  const pendingStatus = hasFailed ? 'error' : 'loading';
-  return {status: isLoaded ? 'ready' : pendingStatus, retry: loadWeeks};
+  const pendingStatus = hasFailed || isCorrupt ? 'error' : 'loading';
+  return {status: isLoaded && !isCorrupt ? 'ready' : pendingStatus, retry: loadWeeks};
 }
