@@ -4,6 +4,7 @@ import {findCurrentEntry} from '../../domain/session/guidedOrder';
 import {getMetric} from '../../domain/substitutes';
 import {useDayPlan} from '../../hooks/tasks/useDayPlan';
 import type {RootScreenProps} from '../../navigation/types';
+import {DoubleTapGuard} from './components/DoubleTapGuard';
 import {GuidedTask} from './components/GuidedTask';
 import {UnavailableScreen} from './components/UnavailableScreen';
 
@@ -48,6 +49,7 @@ export function GuidedWorkoutScreen({
           onGoToTask={goToTask}
         />
       ))}
+      <DoubleTapGuard key={`guard/${activeEntry?.task.id}`} />
     </>
   );
 }
