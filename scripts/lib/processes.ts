@@ -76,7 +76,9 @@ export function startServer(context: ScriptContext, command: ServerCommand): Pro
   const child = spawnProcessGroup(context, command, 'pipe');
   let outputTail: string[] = [];
   const failWithOutput = (reason: string): void =>
-    context.fail(new ScriptError([...outputTail, `${command.label} ${reason}.`].join('\n')));
+    context.reportFailure(
+      new ScriptError([...outputTail, `${command.label} ${reason}.`].join('\n')),
+    );
 
   child.on('exit', (exitCode, signal) => failWithOutput(`exited with ${exitCode ?? signal}`));
   const timeoutId = setTimeout(

@@ -7,7 +7,7 @@ export interface ScriptContext {
   /** Registers a function to run before the script exits. They run in reverse order. */
   addCleanup(cleanup: () => unknown): void;
   /** Prints `error`, runs the cleanups and exits with code 1. */
-  fail(error: unknown): void;
+  reportFailure(error: unknown): void;
 }
 
 /** Runs `main`, then its cleanups, whether it returns, throws or is interrupted by a signal. */
@@ -26,7 +26,7 @@ export function runScript(main: (context: ScriptContext) => Promise<void>): void
     process.exit(exitCode);
   }
 
-  function fail(error: unknown): void {
+  function reportFailure(error: unknown): void {
     if (!isExiting) {
       console.error(error instanceof ScriptError ? error.message : error);
       void exitAfterCleanup(1);
@@ -36,6 +36,9 @@ export function runScript(main: (context: ScriptContext) => Promise<void>): void
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
     process.on(signal, () => exitAfterCleanup(128 + constants.signals[signal]));
   }
-  process.on('uncaughtException', fail);
-  main({addCleanup: cleanup => cleanups.push(cleanup), fail}).then(() => exitAfterCleanup(0), fail);
+  process.on('uncaughtException', reportFailure);
+  main({addCleanup: cleanup => cleanups.push(cleanup), reportFailure}).then(
+    () => exitAfterCleanup(0),
+    reportFailure,
+  );
 }
