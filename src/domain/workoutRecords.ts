@@ -2,6 +2,7 @@ import type {RecordChanges} from '../models/collections';
 import type {RecordInput} from '../models/common';
 import type {ExerciseMap} from '../models/exercise';
 import type {Schedule, TaskTemplate, Workout, WorkoutTask} from '../models/workout';
+import {addDays} from './dates';
 import {createRandomId} from './ids';
 import {getProgressionKey, isAutoAdjustedByDefault, pickTarget} from './prescription';
 import type {TrainingData} from './trainingData';
@@ -83,8 +84,6 @@ function getTaskFields(
   {exercises, today}: WorkoutContext,
 ): Omit<RecordInput<WorkoutTask>, 'workoutId' | 'position'> {
   const {exerciseId, restSeconds, supersetId, loadFactor} = task;
-  const hasSameNumbers =
-    existingTask !== undefined && getTemplateKey(existingTask) === getTemplateKey(task);
   return {
     id: existingTask?.id ?? createRandomId(),
     exerciseId,
@@ -93,8 +92,20 @@ function getTaskFields(
     supersetId,
     loadFactor,
     autoAdjust: task.autoAdjust ?? isAutoAdjustedByDefault(exercises.get(exerciseId)),
-    prescribedDate: hasSameNumbers && !task.isTargetEdited ? existingTask.prescribedDate : today,
+    prescribedDate: getPrescribedDate(task, existingTask, today),
   };
+}
+
+function getPrescribedDate(
+  task: DraftTask,
+  existingTask: WorkoutTask | undefined,
+  today: string,
+): string {
+  if (!existingTask || getTemplateKey(existingTask) !== getTemplateKey(task)) {
+    return today;
+  }
+  // The progression key is unchanged, so a session logged earlier today would undo the edit.
+  return task.isTargetEdited ? addDays(today, 1) : existingTask.prescribedDate;
 }
 
 function getTemplateKey(task: TaskTemplate): string {

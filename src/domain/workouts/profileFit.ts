@@ -30,12 +30,7 @@ export function getMissingEquipment(
   return required.filter(item => !owned.includes(item));
 }
 
-export function getProgramTraits({
-  equipment,
-  experience,
-  category,
-  sessionMinutes,
-}: Program): FitTraits {
+function getProgramTraits({equipment, experience, category, sessionMinutes}: Program): FitTraits {
   return {equipment, experience, goals: CATEGORY_GOALS[category], minutes: sessionMinutes};
 }
 
@@ -58,6 +53,18 @@ export function sortByFit<T>(
     .map(item => ({item, penalties: listPenalties(getTraits(item), profile)}))
     .sort((first, second) => comparePenalties(first.penalties, second.penalties))
     .map(({item}) => item);
+}
+
+/** Returns the programs that the user can start before the locked ones, each by fit. */
+export function sortPrograms(
+  programs: readonly Program[],
+  profile: FitProfile,
+  hasPro: boolean,
+): Program[] {
+  const sorted = sortByFit(programs, getProgramTraits, profile);
+  return hasPro
+    ? sorted
+    : [...sorted.filter(({isPro}) => !isPro), ...sorted.filter(({isPro}) => isPro)];
 }
 
 /** Returns the sort keys, the most significant first. Lower is better. */

@@ -1,3 +1,4 @@
+import {TEST_DATE} from '../../support/records';
 import {createEnrolledSeed, createUpperBodySeed} from '../../support/workoutSeeds';
 import type {PreviewApp} from '../support/PreviewApp';
 import type {Scene} from '../support/scene';
@@ -23,13 +24,14 @@ function pressButton(name: string | RegExp): Step {
 }
 
 function waitForText(text: string): Step {
-  return ({page}) => page.getByText(text).first().waitFor();
+  return ({page}) => page.getByText(text).filter({visible: true}).first().waitFor();
 }
 
 function createScene(name: string, user: Scene['user'], ...steps: Step[]): Scene {
   return {
     name,
     user,
+    today: TEST_DATE,
     async prepare(app) {
       for (const step of steps) {
         await step(app);
@@ -39,6 +41,10 @@ function createScene(name: string, user: Scene['user'], ...steps: Step[]): Scene
 }
 
 const goOffline: Step = app => app.setOnline(false);
+const failStorageWrites: Step = ({page}) =>
+  page.evaluate(() => {
+    window.tickset.services.storage.setItem = () => Promise.reject(new Error('Storage is full'));
+  });
 const openRoutine: Step = app => app.navigate('RoutineDetail', {routineId: 'rest_day_mobility'});
 const openEditor: Step = app => app.navigate('WorkoutEditor', {workoutId: 'workout'});
 const openNewEditor: Step = app => app.navigate('WorkoutEditor');
@@ -70,6 +76,15 @@ function chooseFilter(title: string, option: string): Step {
 
 export const scenes: Scene[] = [
   createScene('mine-full', {historyWeekCount: 2}, openSegment('mine'), waitForText('Do today')),
+  createScene(
+    'mine-save-failed',
+    UPPER_BODY,
+    openSegment('mine'),
+    goOffline,
+    failStorageWrites,
+    pressButton('Do Upper body today'),
+    waitForText("Couldn't save that"),
+  ),
   createScene('mine-empty', {}, openSegment('mine'), waitForText('No workouts yet')),
   createScene(
     'mine-offline',
@@ -114,6 +129,7 @@ export const scenes: Scene[] = [
   ),
 
   createScene('editor-full', UPPER_BODY, openEditor, waitForText('Bench press')),
+  createScene('editor-offline', UPPER_BODY, goOffline, openEditor, waitForText('Bench press')),
   createScene('editor-empty', {}, openNewEditor, waitForText('Add exercises in')),
   createScene(
     'editor-error',

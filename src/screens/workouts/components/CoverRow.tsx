@@ -8,6 +8,7 @@ import {useProfile} from '../../../hooks/store/useProfile';
 import type {Equipment} from '../../../models/exercise';
 
 const COVER_SIZE = 76;
+const LISTED_EQUIPMENT_COUNT = 2;
 
 interface CoverRowProps {
   title: string;
@@ -28,10 +29,17 @@ export function CoverRow({
   const {t} = useTranslation('workouts');
   const {formatEquipment} = useExerciseLabels();
   const missingEquipment = getMissingEquipment(equipment, useProfile().equipment);
+
+  function formatBriefly(items: readonly Equipment[]): string {
+    const listed = formatEquipment(items.slice(0, LISTED_EQUIPMENT_COUNT));
+    const unlistedCount = items.length - LISTED_EQUIPMENT_COUNT;
+    return unlistedCount > 0 ? `${listed} +${unlistedCount}` : listed;
+  }
+
   const equipmentText =
     missingEquipment.length > 0
-      ? t('library.needs', {equipment: formatEquipment(missingEquipment).toLowerCase()})
-      : formatEquipment(equipment);
+      ? t('library.needs', {equipment: formatBriefly(missingEquipment).toLowerCase()})
+      : formatBriefly(equipment);
   return (
     <InsetRow
       leading={<ExerciseThumbnail exerciseId={coverExerciseId} size={COVER_SIZE} />}

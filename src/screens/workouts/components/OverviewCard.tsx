@@ -8,6 +8,7 @@ import {Dumbbell} from '../../../components/icons';
 import {StatTiles} from '../../../components/StatTiles';
 import {Tag} from '../../../components/Tag';
 import {Text} from '../../../components/Text';
+import {useIsTextLarge} from '../../../components/useIsTextLarge';
 import {getMissingEquipment} from '../../../domain/workouts/profileFit';
 import {useExerciseLabels} from '../../../hooks/catalog/useExerciseLabels';
 import {useProfile} from '../../../hooks/store/useProfile';
@@ -35,11 +36,14 @@ export function OverviewCard({
 }: OverviewCardProps): ReactElement {
   const {t} = useTranslation('workouts');
   const {formatEquipment} = useExerciseLabels();
+  const isTextLarge = useIsTextLarge();
   const missingEquipment = getMissingEquipment(equipment, useProfile().equipment);
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <ExerciseThumbnail exerciseId={coverExerciseId} size={COVER_SIZE} background="inset" />
+        {!isTextLarge && (
+          <ExerciseThumbnail exerciseId={coverExerciseId} size={COVER_SIZE} background="inset" />
+        )}
         <View className="flex-1 gap-1.5">
           <Text variant="headline" role="heading">
             {title}

@@ -5,7 +5,8 @@ import {Chip, ChipRow} from '../../../components/Chip';
 import {EmptyState} from '../../../components/EmptyState';
 import {Check, Flag} from '../../../components/icons';
 import {Tag} from '../../../components/Tag';
-import {getProgramTraits, sortByFit} from '../../../domain/workouts/profileFit';
+import {sortPrograms} from '../../../domain/workouts/profileFit';
+import {useEntitlement} from '../../../hooks/entitlement/useEntitlement';
 import {useFitProfile} from '../../../hooks/workouts/useFitProfile';
 import type {Enrollment} from '../../../models/enrollment';
 import {PROGRAM_CATEGORIES, type Program, type ProgramCategory} from '../../../models/program';
@@ -21,8 +22,11 @@ export function ProgramList({programs, enrollments}: ProgramListProps): ReactEle
   const {t} = useTranslation(['workouts', 'common']);
   const navigation = useNavigation();
   const profile = useFitProfile();
+  const {isPro} = useEntitlement();
   const [category, setCategory] = useState<ProgramCategory>();
-  const matches = programs.filter(program => !category || program.category === category);
+  const matches = sortPrograms(programs, profile, isPro).filter(
+    program => !category || program.category === category,
+  );
   const completedIds = enrollments
     .filter(({state}) => state === 'completed')
     .map(({programId}) => programId);
@@ -39,7 +43,7 @@ export function ProgramList({programs, enrollments}: ProgramListProps): ReactEle
           />
         ))}
       </ChipRow>
-      {sortByFit(matches, getProgramTraits, profile).map(program => (
+      {matches.map(program => (
         <CoverRow
           key={program.id}
           title={program.title}

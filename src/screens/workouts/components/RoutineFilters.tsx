@@ -23,7 +23,7 @@ export function RoutineFilters({routines, filter, onChange}: RoutineFiltersProps
     routines.some(({equipment}) => equipment.includes(item)),
   );
   return (
-    <ChipRow isWrapping>
+    <ChipRow>
       <FilterChip
         title={t('library.filters.goal')}
         options={GOAL_TYPES.map(value => ({value, label: t(`common:goalTypes.${value}`)}))}

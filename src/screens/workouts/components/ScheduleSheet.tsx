@@ -107,7 +107,7 @@ function ScheduleForm({draft, onClose}: ScheduleSheetProps): ReactElement {
           <MonthCalendar
             monthStart={monthStart}
             today={today}
-            getDay={date => ({isSelected: schedule.dates.includes(date)})}
+            getDay={date => ({isSelected: schedule.dates.includes(date), isDimmed: date < today})}
             onMonthChange={setMonthStart}
             onDayPress={toggleDate}
           />
