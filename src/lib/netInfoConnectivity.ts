@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import {AppState} from 'react-native';
 import type {Connectivity} from './connectivity';
 
 /** Reports online until the system says otherwise, so an unknown state never blocks a request. */
@@ -11,6 +12,12 @@ export function createNetInfoConnectivity(): Connectivity {
   NetInfo.addEventListener(({isConnected}) => {
     isOnline = isConnected !== false;
     listeners.forEach(listener => listener());
+  });
+  // iOS reports no change that happens while the app is in the background.
+  AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      void NetInfo.refresh();
+    }
   });
 
   return {
