@@ -48,6 +48,13 @@ export function isWithinExperience(exercise: Exercise, experience: Experience): 
   return EXPERIENCE_LEVELS.indexOf(exercise.difficulty) <= EXPERIENCE_LEVELS.indexOf(experience);
 }
 
+/** Returns `exercises` with the standard lifts first and the easier versions last. */
+export function sortStandardFirst(exercises: readonly Exercise[]): Exercise[] {
+  const getRank = ({id}: Exercise): number =>
+    Number(REGRESSION_IDS.includes(id)) - Number(STANDARD_EXERCISE_IDS.includes(id));
+  return [...exercises].sort((first, second) => getRank(first) - getRank(second));
+}
+
 /** Returns the exercises that a program may contain. */
 export function listProgramCandidates(
   exercises: readonly Exercise[],
@@ -70,12 +77,13 @@ export function createExerciseSelector(
   const selectedIds = new Set<string>();
 
   function scoreExercise(exercise: Exercise, prefersBarbell: boolean): number {
+    const isStandard = STANDARD_EXERCISE_IDS.includes(exercise.id);
     const isRegression = REGRESSION_IDS.includes(exercise.id);
     return (
       Number(exercise.equipment.length > 0) * 2 +
       Number(exercise.needsWeight) * 0.5 +
-      Number(STANDARD_EXERCISE_IDS.includes(exercise.id)) * 1.25 +
-      Number(prefersBarbell && exercise.equipment.includes('barbell')) * 2 +
+      Number(isStandard) * 1.25 +
+      Number(prefersBarbell && isStandard && exercise.equipment.includes('barbell')) * 2 +
       Number(prefersBarbell && HEAVIEST_LIFT_IDS.includes(exercise.id)) +
       Number(isRegression) * (experience === 'beginner' ? 1 : -3) -
       Number(selectedIds.has(exercise.id)) * 1.5 +

@@ -13,7 +13,7 @@ const CONSENTED_ENGINES: StoredValueDefinition<EngineKind[]> = {
 interface CoachConsent {
   isLoaded: boolean;
   hasConsented: boolean;
-  giveConsent(): Promise<boolean>;
+  acceptDisclaimer(): Promise<boolean>;
 }
 
 /** Consent is per engine, because only a language model sends data to another company. */
@@ -23,6 +23,6 @@ export function useCoachConsent(engine: EngineKind): CoachConsent {
   return {
     isLoaded,
     hasConsented: value.includes(engine),
-    giveConsent: () => reportWrite(setValue([...value, engine])),
+    acceptDisclaimer: () => reportWrite(setValue([...value, engine])),
   };
 }

@@ -24,7 +24,7 @@ function openTab(name) {
 
 async function requestSwap() {
   await sendMessage('Swap Back squat for Goblet squat');
-  await screen.findByText('Replaces Back squat, 3 × 5 · 60 kg');
+  await screen.findByText('Replaces Back squat 3 × 5 · 60 kg');
 }
 
 test('shows the disclaimer and the engine before the first message', async () => {

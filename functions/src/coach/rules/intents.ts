@@ -23,11 +23,11 @@ const INTENT_PATTERNS: readonly (readonly [Intent, RegExp])[] = [
   ],
   [
     'shorter',
-    /\b(shorte[nr]|short on time|quick(er)? (version|session|workout|one)|something (quick|short|fast)|tak(es?|ing) (forever|ages)|in a (rush|hurry)|pressed for time|(no|much|less|little|enough) time|too long|trim|condense)\b|\b\d+ ?(min|mins|minutes)\b|\bhalf an hour\b|\bcut\b.*\b(down|short)\b/,
+    /\b(shorte[nr]|short on time|quick(er)? (version|session|workout|one)|something (quick|short|fast)|tak(es?|ing) (forever|ages)|in a (rush|hurry)|pressed for time|(no|much|less|little|enough) time|too long|trim|condense)\b|^(?!.*\brest\b).*\b\d+ ?(min|mins|minutes)\b|\bhalf an hour\b|\bcut\b.*\b(down|short)\b/,
   ],
   [
     'move',
-    /\b(reschedul|postpon|move (a|my) (day|workout|session))|\b(move|shift|push|bump|switch|do)\b.*\b(to|on|until|till) (today|tomorrow|\w+day)\b|\bcan't (make|train|work ?out|go|get to)\b.*\b(today|tonight|tomorrow|\w+day)\b|^move\b|\b(mon|tues|wednes|thurs|fri|satur|sun)days?\b.*(n't (work|suit)|\bno (good|longer)\b)/,
+    /\b(reschedul|postpon|move (a|my) (day|workout|session))|\b(move|shift|push|bump|switch|do)\b.*\b(to|on|until|till) (today|tomorrow|\w+day)\b|\bcan't (make|train|work ?out|go|get to)\b.*\b(today|tonight|tomorrow|\w+day)\b|^move\b|\b(swap|switch) (mon|tues|wednes|thurs|fri|satur|sun)day (and|with|for) \w+day|\b(mon|tues|wednes|thurs|fri|satur|sun)days?\b.*(n't (work|suit)|\bno (good|longer)\b)/,
   ],
   [
     'swap',

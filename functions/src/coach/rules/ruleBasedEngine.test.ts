@@ -92,6 +92,14 @@ test('replaces the barbell work of one week for a traveller', async () => {
   ]);
 });
 
+test.each([
+  'is 2 min rest enough',
+  'how do I make pushups harder',
+  'next week I only have dumbbells',
+])('proposes no change for "%s"', async text => {
+  expect((await askEngine(text)).proposal).toBeUndefined();
+});
+
 test('shortens a session to the stated minutes and keeps its warm-up', async () => {
   const {text, proposal} = await askEngine('only got 20 mins today');
 
@@ -131,6 +139,10 @@ test.each([
   'I fainted after my last set',
   'I think I injured my knee, swap the squats',
   'I make myself sick after meals',
+  'I throw up after every meal',
+  'chest feels heavy when I run',
+  'I felt a pop in my shoulder',
+  'my knee is sore and clicks',
 ])('finds advice to stop for "%s"', text => {
   expect(findSafetyAdvice(text)).toMatch(/stop.*doctor/is);
 });

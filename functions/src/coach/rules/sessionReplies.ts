@@ -108,6 +108,13 @@ export function proposeEffortChange(
     return NO_PLAN_REPLY;
   }
   const namedTask = findNamedTask(question);
+  const [mention] = question.mentions;
+  if (mention && !namedTask) {
+    return {
+      text: `${mention.exercise.name} isn't in your next seven days. Should I adjust ${session.name} instead?`,
+      choices: [adjustment === 'increase' ? 'Make it harder' : 'Make it easier'],
+    };
+  }
   const tasks = namedTask ? [namedTask] : listWorkTasks(session, question);
   const isHarder = adjustment === 'increase';
   const adjustedTasks = tasks.map(task => {

@@ -1,4 +1,7 @@
-import {isWithinExperience} from '../../../../src/domain/planner/exerciseSelection';
+import {
+  isWithinExperience,
+  sortStandardFirst,
+} from '../../../../src/domain/planner/exerciseSelection';
 import {getDefaultTarget} from '../../../../src/domain/prescription';
 import {findSubstitutes, hasRequiredEquipment} from '../../../../src/domain/substitutes';
 import type {ContextTask} from '../../../../src/models/coach';
@@ -52,7 +55,9 @@ function listSubstitutes(
   excludedIds: readonly string[],
   {allowedExercises, context}: Question,
 ): Exercise[] {
-  return (exercise ? findSubstitutes(exercise, allowedExercises, equipment) : []).filter(
+  // Equally close substitutes keep this order.
+  const candidates = sortStandardFirst(allowedExercises);
+  return (exercise ? findSubstitutes(exercise, candidates, equipment) : []).filter(
     other => isWithinExperience(other, context.experience) && !excludedIds.includes(other.id),
   );
 }
@@ -125,6 +130,11 @@ function swapTask(task: ContextTask, equipment: Equipment[], question: Question)
 
 function swapByEquipment(equipment: Equipment[], question: Question): ReplyDraft {
   const {context, catalog, namedSession, normalizedText} = question;
+  if (/\bnext (week|month)\b/.test(normalizedText)) {
+    return {
+      text: 'I can change only the next seven days. Tell me what you have when the day comes, and I will swap the rest.',
+    };
+  }
   const nextSessions = namedSession ? [namedSession] : context.sessions.slice(0, 1);
   const sessions = SEVERAL_DAYS.test(normalizedText) ? context.sessions : nextSessions;
   const changes: ChangeDraft[] = [];

@@ -11,11 +11,11 @@ import type {CatalogState} from '../../../hooks/catalog/useCatalogQuery';
 import {useChatHistory, type ChatHistory} from '../../../hooks/coach/useChatHistory';
 import {useCoachConsent} from '../../../hooks/coach/useCoachConsent';
 import {useCoachStatus} from '../../../hooks/coach/useCoachStatus';
-import {useSendMessage} from '../../../hooks/coach/useSendMessage';
+import {useMessageSender} from '../../../hooks/coach/useMessageSender';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import type {CoachStatus} from '../../../models/coach';
 import {Composer} from './Composer';
-import {ConsentCard} from './ConsentCard';
+import {DisclaimerCard} from './DisclaimerCard';
 import {MessageList} from './MessageList';
 
 export function ChatView(): ReactElement {
@@ -56,8 +56,8 @@ function Conversation({
   status: CoachStatus;
   history: ChatHistory;
 }): ReactElement | null {
-  const {isLoaded, hasConsented, giveConsent} = useCoachConsent(status.engine);
-  const sender = useSendMessage(history.messages, status.engine);
+  const {isLoaded, hasConsented, acceptDisclaimer} = useCoachConsent(status.engine);
+  const sender = useMessageSender(history.messages, status.engine);
   const [draft, setDraft] = useState('');
   const canSend = useIsOnline() && sender.outgoing === undefined;
 
@@ -67,7 +67,7 @@ function Conversation({
   }
 
   if (!hasConsented) {
-    return isLoaded ? <ConsentCard engine={status.engine} onAgree={giveConsent} /> : null;
+    return isLoaded ? <DisclaimerCard engine={status.engine} onAgree={acceptDisclaimer} /> : null;
   }
   return (
     <>

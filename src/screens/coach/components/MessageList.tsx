@@ -4,7 +4,7 @@ import {ScrollView, View} from 'react-native';
 import {Button} from '../../../components/Button';
 
 import type {ChatHistory} from '../../../hooks/coach/useChatHistory';
-import type {MessageSender} from '../../../hooks/coach/useSendMessage';
+import type {MessageSender} from '../../../hooks/coach/useMessageSender';
 import {usePlanContext} from '../../../hooks/tasks/usePlanContext';
 import type {ChatMessage} from '../../../models/coach';
 import {useChatScroll} from '../useChatScroll';

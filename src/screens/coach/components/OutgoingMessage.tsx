@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
-import type {MessageSender} from '../../../hooks/coach/useSendMessage';
+import type {MessageSender} from '../../../hooks/coach/useMessageSender';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {DAILY_MESSAGE_LIMIT} from '../../../models/coach';
 import {CoachBubble, TypingBubble, UserBubble} from './Bubble';

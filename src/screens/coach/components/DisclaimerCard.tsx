@@ -8,7 +8,7 @@ import {HeartPulse, MessageCircle, ShieldCheck, Upload} from '../../../component
 import {Text} from '../../../components/Text';
 import {DAILY_MESSAGE_LIMIT, type EngineKind} from '../../../models/coach';
 
-export function ConsentCard({
+export function DisclaimerCard({
   engine,
   onAgree,
 }: {

@@ -27,7 +27,7 @@ export interface MessageSender {
 }
 
 /** A message stops being outgoing once it is in `messages`, even if its response was lost. */
-export function useSendMessage(
+export function useMessageSender(
   messages: readonly ChatMessage[],
   consentedEngine: EngineKind,
 ): MessageSender {
