@@ -8,6 +8,8 @@ import {runCommand} from './processes';
 import {ScriptError, type ScriptContext} from './runScript';
 
 export const PLATFORMS = ['ios', 'android'] as const;
+/** `npm run bench -- --check` enforces it. */
+export const MAX_BYTECODE_BYTES = 6_500_000;
 
 /** A key of NativeWind's compiled style table, which can be left empty with no build error. */
 const COMPILED_STYLE_KEY = '"bg-surface":';
@@ -61,5 +63,8 @@ export async function buildPhoneBundle(
     args: ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath],
   });
   const {size} = await stat(bytecodePath);
-  console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode, ${sources.length} modules`);
+  console.log(
+    `${platform}: ${(size / 1e6).toFixed(2)} MB of bytecode ` +
+      `(budget ${MAX_BYTECODE_BYTES / 1e6} MB), ${sources.length} modules`,
+  );
 }

@@ -3,7 +3,6 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
-import {DateCalendar} from '../../../components/DateCalendar';
 import {ExercisePickerSheet} from '../../../components/exercises/ExercisePickerSheet';
 import {FormField} from '../../../components/FormField';
 import {InsetRow} from '../../../components/InsetRow';
@@ -12,13 +11,12 @@ import {GOAL_MEASURES, isExerciseGoal} from '../../../domain/goals/goalMeasure';
 import {useExercises} from '../../../hooks/catalog/useExercises';
 import type {GoalForm} from '../../../hooks/goals/useGoalForm';
 import {useFormatters} from '../../../hooks/useFormatters';
-import {useToday} from '../../../hooks/useToday';
+import {GoalDateCalendar} from './GoalDateCalendar';
 
 export function GoalTargetCard({form, measure, setSubject}: GoalForm): ReactElement {
   const {t} = useTranslation('profile');
   const {exerciseMap} = useExercises();
   const {weightUnit, distanceUnit, formatDate} = useFormatters();
-  const today = useToday();
   const [type, exerciseId, targetDate] = useWatch({
     control: form.control,
     name: ['type', 'exerciseId', 'targetDate'],
@@ -68,12 +66,7 @@ export function GoalTargetCard({form, measure, setSubject}: GoalForm): ReactElem
         }}
       />
       <Sheet isOpen={openSheet === 'date'} title={t('goals.date')} onClose={closeSheet}>
-        <DateCalendar
-          initialDate={targetDate > today ? targetDate : today}
-          minDate={today}
-          selectedDates={targetDate ? [targetDate] : []}
-          onPressDate={selectDate}
-        />
+        <GoalDateCalendar selectedDate={targetDate} onSelect={selectDate} />
         {targetDate !== '' && (
           <Button label={t('goals.removeDate')} variant="neutral" onPress={() => selectDate('')} />
         )}
