@@ -80,7 +80,9 @@ export function createRestampEdit(updatedAt: number): RecordEdit {
       : undefined;
 }
 
-// Both records are schema output, whose keys are in schema order. A false negative is harmless.
+// Storage reorders a record's own fields. Nested keys stay in schema order.
 function hasSameFields(first: AnyRecord, second: AnyRecord): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+  const formatFields = (record: AnyRecord): string =>
+    JSON.stringify(Object.entries(record).sort(([a], [b]) => (a < b ? -1 : 1)));
+  return formatFields(first) === formatFields(second);
 }

@@ -1,5 +1,6 @@
 import type {KeyValueStorage} from '../lib/storage';
-import {EMPTY_PARTITION, parsePartition, type Partition, type PartitionId} from './partitions';
+import {parsePartition} from './partitionFormat';
+import {EMPTY_PARTITION, type Partition, type PartitionId} from './partitions';
 import {getUserKey} from './storageKeys';
 
 /** The number of partitions that are processed without yielding to the event loop. */
@@ -15,7 +16,7 @@ export interface PartitionStorage {
   read(partitionIds: readonly PartitionId[]): Promise<PartitionMap>;
   /** Reads partitions and keeps them in memory. Must not run concurrently with `save`. */
   load(partitionIds: readonly PartitionId[]): Promise<void>;
-  /** `text` is `partition` as JSON. */
+  /** `text` is the result of `formatPartition(partition)`. */
   save(partitionId: PartitionId, partition: Partition, text: string): Promise<void>;
   /** Copies a corrupt partition's bytes to a key of their own. */
   backUp(partitionId: PartitionId): Promise<void>;

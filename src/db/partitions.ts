@@ -65,19 +65,3 @@ export function getPartitionWeek(partitionId: PartitionId): string | undefined {
   const [collection, shard] = partitionId.split('/');
   return collection === 'dailyTasks' ? shard : undefined;
 }
-
-/**
- * Returns null for corrupt text. Records were validated when they were written, so only the
- * structure is checked here, which keeps start-up fast.
- */
-export function parsePartition(text: string): Partition | null {
-  try {
-    const partition: Partition = JSON.parse(text);
-    const isValid =
-      Array.isArray(partition.pendingIds) &&
-      partition.records.every(record => typeof record.id === 'string');
-    return isValid ? partition : null;
-  } catch {
-    return null;
-  }
-}

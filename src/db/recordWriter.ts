@@ -1,6 +1,7 @@
 import type {AnyRecord, CollectionEntry} from '../models/collections';
 import {forEachChunk} from './chunks';
 import {editPartition, type RecordEdit} from './partitionEdits';
+import {formatPartition} from './partitionFormat';
 import {getPartitionId, getPartitionWeek, type Partition, type PartitionId} from './partitions';
 import {PARTITION_CHUNK_SIZE, type PartitionStorage} from './partitionStorage';
 import type {PendingIndex} from './pendingIndex';
@@ -70,7 +71,7 @@ export function createRecordWriter(dependencies: RecordWriterDependencies): Reco
         if (next === null) {
           corruptIds.push(partitionId);
         } else if (next !== previous) {
-          updates.push({partitionId, previous, next, text: JSON.stringify(next)});
+          updates.push({partitionId, previous, next, text: formatPartition(next)});
         }
       }
     });
@@ -122,7 +123,7 @@ export function createRecordWriter(dependencies: RecordWriterDependencies): Reco
       if (stored.get(partitionId) === null) {
         await partitions.backUp(partitionId);
         const next = {records, pendingIds: []};
-        await saveUpdates([{partitionId, previous: null, next, text: JSON.stringify(next)}]);
+        await saveUpdates([{partitionId, previous: null, next, text: formatPartition(next)}]);
       }
     },
   };

@@ -31,6 +31,8 @@ export interface HistorySummary {
   exercises: Record<string, ExerciseSummary>;
   /** The last two results by progression key, oldest first. */
   progressionResults: Record<string, TaskResult[]>;
+  /** The progression keys that only the sessions of the latest enrollment have used. */
+  programOnlyKeys: string[];
   /** By enrollment id. */
   enrollments: Record<string, EnrollmentSummary>;
 }
@@ -41,6 +43,7 @@ export function createEmptySummary(): HistorySummary {
     longestStreakLength: 0,
     exercises: {},
     progressionResults: {},
+    programOnlyKeys: [],
     enrollments: {},
   };
 }
@@ -61,6 +64,9 @@ export function addTasksToSummary(
   };
   for (const task of [...tasks].sort(compareByCompletion)) {
     if (task.enrollmentId) {
+      if (!result.enrollments[task.enrollmentId]) {
+        dropProgramOnlyResults(result);
+      }
       result.enrollments[task.enrollmentId] = addTaskToEnrollmentSummary(
         result.enrollments[task.enrollmentId],
         task,
@@ -84,6 +90,17 @@ export function compareByCompletion(first: CompletionOrder, second: CompletionOr
     (first.completedAt ?? Number.MAX_SAFE_INTEGER) -
     (second.completedAt ?? Number.MAX_SAFE_INTEGER);
   return timeDifference || first.position - second.position;
+}
+
+/**
+ * An enrollment ignores the results from before its start, so an earlier program's are never read
+ * again. Keeping them would add about 40 KB a program to what every launch parses.
+ */
+function dropProgramOnlyResults(summary: HistorySummary): void {
+  for (const progressionKey of summary.programOnlyKeys) {
+    delete summary.progressionResults[progressionKey];
+  }
+  summary.programOnlyKeys = [];
 }
 
 function addDoneTask(summary: HistorySummary, task: DailyTask): void {
@@ -110,5 +127,10 @@ function addDoneTask(summary: HistorySummary, task: DailyTask): void {
     summary.progressionResults[progressionKey] = lastResult
       ? [lastResult, taskResult]
       : [taskResult];
+    if (!task.enrollmentId) {
+      summary.programOnlyKeys = summary.programOnlyKeys.filter(key => key !== progressionKey);
+    } else if (!lastResult) {
+      summary.programOnlyKeys = [...summary.programOnlyKeys, progressionKey];
+    }
   }
 }

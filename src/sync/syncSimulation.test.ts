@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {parsePartition} from '../db/partitionFormat';
 import {FakeSyncServer, type NetworkFault} from '../../test/fakes/fakeSyncServer';
 import {createDoneTask, createTask, createWorkoutTask, TEST_DATE} from '../../test/support/records';
 import {SyncDevice} from '../../test/support/SyncDevice';
@@ -114,7 +115,7 @@ class Simulation {
       if (node.remainingWriteCount < 0) {
         throw new Error('The process has ended');
       }
-      this.noteEdits(JSON.parse(value).records ?? []);
+      this.noteEdits(parsePartition(value)?.records ?? []);
       await setItem(key, value);
     };
     return node;
