@@ -11,6 +11,8 @@ import {AudioPlayerProvider} from '../hooks/learn/AudioPlayerProvider';
 import {useReminderEffects} from '../hooks/reminders/useReminderEffects';
 import {MiniPlayer} from '../screens/learn/components/MiniPlayer';
 import {useRestAlert} from '../hooks/session/useRestAlert';
+import {useRestCancellation} from '../hooks/session/useRestCancellation';
+import {PlanContextProvider} from '../hooks/tasks/PlanContextProvider';
 import {useUntouchedTaskBackfill} from '../hooks/workouts/useUntouchedTaskBackfill';
 import {RootNavigator} from './RootNavigator';
 
@@ -22,6 +24,7 @@ function BackgroundEffects(): null {
   useReminderEffects();
   useUntouchedTaskBackfill();
   useRestAlert();
+  useRestCancellation();
   return null;
 }
 
@@ -37,15 +40,17 @@ const DOCKED_BARS = (
 export function SignedInApp(): ReactElement {
   return (
     <CatalogProvider>
-      <DockContext value={DOCKED_BARS}>
-        <BackgroundEffects />
-        <AudioPlayerProvider>
-          <SheetHost>
-            <RootNavigator />
-          </SheetHost>
-          <BadgeCelebration />
-        </AudioPlayerProvider>
-      </DockContext>
+      <PlanContextProvider>
+        <DockContext value={DOCKED_BARS}>
+          <BackgroundEffects />
+          <AudioPlayerProvider>
+            <SheetHost>
+              <RootNavigator />
+            </SheetHost>
+            <BadgeCelebration />
+          </AudioPlayerProvider>
+        </DockContext>
+      </PlanContextProvider>
     </CatalogProvider>
   );
 }

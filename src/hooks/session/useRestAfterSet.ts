@@ -18,7 +18,7 @@ export function useRestAfterSet(
   return hasSetsLeft => {
     if (isLiveSet(entry, clock.getToday())) {
       const hasNextSet = findEntryAfterSet(entries, entry, hasSetsLeft) !== undefined;
-      startRest(hasNextSet ? getRestSeconds(entries, entry, restSeconds) : 0);
+      startRest(hasNextSet ? getRestSeconds(entries, entry, restSeconds) : 0, entry.task);
     }
   };
 }

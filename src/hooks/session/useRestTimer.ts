@@ -1,10 +1,18 @@
 import {useMemo} from 'react';
 import {z} from 'zod/v3';
 import {useServices} from '../../contexts/ServicesContext';
+import {getGroupId} from '../../domain/dayPlan';
+import type {DailyTask} from '../../models/dailyTask';
 import {useReportedWrite} from '../store/useReportedWrite';
 import {useStoredValue, type StoredValueDefinition} from '../useStoredValue';
 
-const restPeriodSchema = z.object({startedAt: z.number(), endsAt: z.number()});
+const restPeriodSchema = z.object({
+  startedAt: z.number(),
+  endsAt: z.number(),
+  /** With `groupId`, identifies the workout that the rest belongs to. */
+  date: z.string(),
+  groupId: z.string(),
+});
 export type RestPeriod = z.infer<typeof restPeriodSchema>;
 
 const REST_PERIOD: StoredValueDefinition<RestPeriod | null> = {
@@ -17,8 +25,8 @@ const REST_PERIOD: StoredValueDefinition<RestPeriod | null> = {
 export interface RestTimer {
   /** Null when no rest is running. */
   period: RestPeriod | null;
-  /** 0 stops the timer. */
-  startRest(seconds: number): void;
+  /** Starts the rest after a set of `task`. `seconds` 0 stops the timer. */
+  startRest(seconds: number, task: DailyTask): void;
   extendRest(seconds: number): void;
   stopRest(): void;
 }
@@ -35,8 +43,13 @@ export function useRestTimer(): RestTimer {
     }
     return {
       period,
-      startRest: seconds =>
-        storePeriod({startedAt: clock.getNow(), endsAt: clock.getNow() + seconds * 1000}),
+      startRest: (seconds, task) =>
+        storePeriod({
+          startedAt: clock.getNow(),
+          endsAt: clock.getNow() + seconds * 1000,
+          date: task.date,
+          groupId: getGroupId(task),
+        }),
       extendRest: seconds =>
         storePeriod(period && {...period, endsAt: period.endsAt + seconds * 1000}),
       stopRest: () => storePeriod(null),

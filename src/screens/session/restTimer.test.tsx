@@ -61,6 +61,16 @@ test('ends when the app returns after the end time', async () => {
   await waitFor(() => expect(screen.queryAllByRole('button', {name: 'Skip rest'}).length).toBe(0));
 });
 
+test('stops when the last task of the workout is finished without a set', async () => {
+  await startRest();
+
+  await pressButton('Save');
+  await pressButton('I did them all');
+  await screen.findByRole('checkbox', {name: 'Complete Back squat', checked: true});
+
+  await waitFor(() => expect(screen.queryAllByRole('button', {name: 'Skip rest'}).length).toBe(0));
+});
+
 test('continues on Today after a restart', async () => {
   const {app, setElapsedSeconds} = await startRest();
 
