@@ -16,7 +16,7 @@ function isExecutable(filePath: string): boolean {
 }
 
 function listPathCandidates(command: string): string[] {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   return directories.map(directory => path.join(directory, command));
 }
 
