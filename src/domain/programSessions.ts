@@ -95,10 +95,10 @@ function countFinishedSessions(
     return 0;
   }
   const {lastAttempt, lastDone} = enrollmentSummary;
+  if (lastDone?.sessionIndex === lastAttempt.sessionIndex && lastDone.date < today) {
+    return lastAttempt.sessionIndex + 1;
+  }
   const workoutId = enrollment.workoutIds[lastAttempt.sessionIndex];
   const taskCount = data.workoutTasks.filter(task => task.workoutId === workoutId).length;
-  const hasPassedWithDoneTask =
-    lastDone?.sessionIndex === lastAttempt.sessionIndex && lastDone.date < today;
-  const isFinished = lastAttempt.closedTaskCount >= taskCount || hasPassedWithDoneTask;
-  return lastAttempt.sessionIndex + Number(isFinished);
+  return lastAttempt.sessionIndex + Number(lastAttempt.closedTaskCount >= taskCount);
 }

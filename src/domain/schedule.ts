@@ -2,6 +2,7 @@ import type {Enrollment} from '../models/enrollment';
 import type {Schedule, Workout} from '../models/workout';
 import {addDays, getWeekday, listDates} from './dates';
 import {getSessionIndexOnDate, type ProgramContext} from './programSessions';
+import {getStoredTasks} from './taskQueries';
 
 const LOOKAHEAD_DAYS = 14;
 
@@ -24,7 +25,12 @@ export function isScheduledOn(schedule: Schedule | undefined, date: string): boo
 /** Returns the program sessions and then the scheduled workouts of `date`. */
 export function getScheduledWorkouts(date: string, context: ProgramContext): ScheduledWorkout[] {
   const {enrollments, workouts} = context.data;
-  const sessions = enrollments.flatMap(enrollment => {
+  const storedEnrollmentIds = getStoredTasks(context.data, date).map(task => task.enrollmentId);
+  // Finished enrollments accumulate, and have a session only on a date with one of their tasks.
+  const candidates = enrollments.filter(
+    ({id, state}) => state === 'active' || storedEnrollmentIds.includes(id),
+  );
+  const sessions = candidates.flatMap(enrollment => {
     const sessionIndex = getSessionIndexOnDate(enrollment, date, context);
     if (sessionIndex === undefined) {
       return [];

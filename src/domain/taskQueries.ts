@@ -40,10 +40,16 @@ export function summarizeThrough(history: TaskHistory, date: string): HistorySum
   );
 }
 
-/** Returns the summary of the tasks completed before `task`, with the same limit for old dates. */
-export function summarizeBefore(history: TaskHistory, task: DailyTask): HistorySummary {
+/**
+ * Returns the summary as it was before `task`, with the same limit for old dates. Only the entries
+ * of the task's own exercise are brought up to date.
+ */
+export function summarizeExerciseBefore(history: TaskHistory, task: DailyTask): HistorySummary {
   const earlierTasks = getRecentTasks(history).filter(
-    other => other.id !== task.id && compareByCompletion(other, task) < 0,
+    other =>
+      other.exerciseId === task.exerciseId &&
+      other.id !== task.id &&
+      compareByCompletion(other, task) < 0,
   );
   return addTasksToSummary(history.summary, earlierTasks);
 }

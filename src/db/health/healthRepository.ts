@@ -1,4 +1,3 @@
-import {z} from 'zod/v3';
 import {compareSamples} from '../../domain/health/samples';
 import type {KeyValueStorage} from '../../lib/storage';
 import {
@@ -44,7 +43,14 @@ export interface HealthRepository {
   writeConnection(connection: HealthConnection | null): Promise<void>;
 }
 
-const partitionSchema = z.array(healthSampleSchema);
+/** Checks only the structure: the schema would take longer than the rest of the Progress tab. */
+function parseSamples(key: string, json: string): HealthSample[] {
+  const samples: HealthSample[] = JSON.parse(json);
+  if (!samples.every(({date, value}) => typeof date === 'string' && typeof value === 'number')) {
+    throw new TypeError(`Key ${key} holds a health sample without a date or a value`);
+  }
+  return samples;
+}
 
 export function createHealthRepository(uid: string, storage: KeyValueStorage): HealthRepository {
   const connectionKey = getUserKey(uid, 'health/connection');
@@ -60,9 +66,7 @@ export function createHealthRepository(uid: string, storage: KeyValueStorage): H
 
   async function readPartitions(keys: readonly string[]): Promise<HealthSample[]> {
     const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
-    return entries.flatMap(([, json]) =>
-      json === null ? [] : partitionSchema.parse(JSON.parse(json)),
-    );
+    return entries.flatMap(([key, json]) => (json === null ? [] : parseSamples(key, json)));
   }
 
   async function writePartition(key: string, samples: readonly HealthSample[]): Promise<void> {

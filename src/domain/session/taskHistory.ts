@@ -1,6 +1,6 @@
 import type {DailyTask} from '../../models/dailyTask';
 import type {ExerciseSummary, TaskResult} from '../historySummary';
-import {summarizeBefore, type TaskHistory} from '../taskQueries';
+import {summarizeExerciseBefore, type TaskHistory} from '../taskQueries';
 
 /** What was logged before a task. */
 export interface PriorHistory {
@@ -14,7 +14,7 @@ export function getPriorHistory(history: TaskHistory, task: DailyTask): PriorHis
   if (task.date < history.recentStartDate) {
     return {};
   }
-  const summary = summarizeBefore(history, task);
+  const summary = summarizeExerciseBefore(history, task);
   return {
     exercise: summary.exercises[task.exerciseId],
     lastSession: summary.progressionResults[task.progressionKey ?? '']?.at(-1),
