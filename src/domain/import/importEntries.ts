@@ -24,11 +24,13 @@ export function createImportEntries(
   const usedTaskIds = new Set<string>();
   const getNameMatchKey = memoizeByText(name => `name:${getImportedNameKey(name)}`);
   const countOccurrence = createCounter();
+  const getNameHash = memoizeByText(createShortHash);
 
   for (const workout of workouts) {
     const {date, time, startedAt} = workout;
     // The wall-clock time, unlike `startedAt`, is the same in every time zone.
     const start = time ? `${date}T${time}` : date;
+    const startHash = createShortHash(uid, start);
     for (const exercise of workout.exercises) {
       const {name, identity} = exercise;
       // The id uses the plain name, so that it survives a change to the rules of name matching.
@@ -37,7 +39,7 @@ export function createImportEntries(
       const taskId =
         identity?.taskId && !usedTaskIds.has(identity.taskId)
           ? identity.taskId
-          : createDerivedId(uid, start, lowerCaseName, occurrence);
+          : `${startHash}-${getNameHash(lowerCaseName)}-${occurrence}`;
       usedTaskIds.add(taskId);
       entries.push({
         taskId,
@@ -56,6 +58,11 @@ export function createImportEntries(
 export function getImportedNameKey(name: string): string {
   const words = getNormalizedWords(name);
   return (words.includes('to') ? words.join(' ') : getNameKey(name)) || name;
+}
+
+/** Returns 60 bits. Hashing each start and name once is five times cheaper than hashing each task. */
+function createShortHash(...parts: string[]): string {
+  return createDerivedId(...parts).slice(0, 18);
 }
 
 /** Returns a function that returns how many times it has been called with `key` before. */
