@@ -1,7 +1,7 @@
 import {chromium, type Browser} from 'playwright-core';
 import {findChromium} from '../../../scripts/lib/prerequisites';
 
-export function launchBrowser(): Promise<Browser> {
+export function launchBrowser(extraArguments: readonly string[] = []): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
     // The scripts handle signals themselves, to stop their servers first.
@@ -15,6 +15,7 @@ export function launchBrowser(): Promise<Browser> {
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--hide-scrollbars',
       '--font-render-hinting=none',
+      ...extraArguments,
     ],
   });
 }
