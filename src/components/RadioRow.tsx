@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Pressable, View} from 'react-native';
 import {RowLabel, type RowLabelProps} from './RowLabel';
 import {Text} from './Text';
+import {useIsTextLarge} from './useIsTextLarge';
 
 interface RadioRowProps extends RowLabelProps {
   /** Shown at the end of the row, such as a price. */
@@ -18,6 +19,7 @@ export function RadioRow({
   isSelected,
   onPress,
 }: RadioRowProps): ReactElement {
+  const isTextLarge = useIsTextLarge();
   return (
     <Pressable
       role="radio"
@@ -27,8 +29,12 @@ export function RadioRow({
       <View
         className={`h-6 w-6 rounded-full ${isSelected ? 'border-[7px] border-accent bg-surface' : 'border-2 border-control-border'}`}
       />
-      <RowLabel title={title} subtitle={subtitle} tag={tag} />
-      {value !== undefined && <Text variant="rowTitle">{value}</Text>}
+      <View className={`flex-1 ${isTextLarge ? '' : 'flex-row items-center gap-2.5'}`}>
+        <View className={`flex-row ${isTextLarge ? '' : 'flex-1'}`}>
+          <RowLabel title={title} subtitle={subtitle} tag={tag} />
+        </View>
+        {value !== undefined && <Text variant="rowTitle">{value}</Text>}
+      </View>
     </Pressable>
   );
 }

@@ -1,5 +1,11 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {View, type GestureResponderEvent} from 'react-native';
+import {useTranslation} from 'react-i18next';
+import {
+  AccessibilityInfo,
+  View,
+  type AccessibilityActionEvent,
+  type GestureResponderEvent,
+} from 'react-native';
 import {findNearestIndex, type ValueAxis} from '../../domain/progress/chartScale';
 import {roundToStep} from '../../domain/units';
 import {Text} from '../Text';
@@ -39,6 +45,7 @@ export function ChartFrame({
   formatSelection,
   renderPlot,
 }: ChartFrameProps): ReactElement {
+  const {t} = useTranslation();
   const [frameWidth, setFrameWidth] = useState(0);
   const [touchFraction, setTouchFraction] = useState<number>();
   const plotLeft = VALUE_LABEL_WIDTH + PLOT_INSET;
@@ -50,11 +57,28 @@ export function ChartFrame({
     setTouchFraction((nativeEvent.locationX - plotLeft) / plotWidth);
   }
 
+  /** Steps through the values. The first action selects the latest one. */
+  function stepSelection({nativeEvent}: AccessibilityActionEvent): void {
+    const lastIndex = valueFractions.length - 1;
+    const step = nativeEvent.actionName === 'next' ? 1 : -1;
+    const index =
+      selectedIndex === undefined
+        ? lastIndex
+        : Math.min(Math.max(selectedIndex + step, 0), lastIndex);
+    setTouchFraction(valueFractions[index]);
+    AccessibilityInfo.announceForAccessibility(formatSelection(index));
+  }
+
   return (
     <View
       accessible
       role="img"
       aria-label={summary}
+      accessibilityActions={[
+        {name: 'previous', label: t('chart.previousValue')},
+        {name: 'next', label: t('chart.nextValue')},
+      ]}
+      onAccessibilityAction={stepSelection}
       onLayout={event => setFrameWidth(event.nativeEvent.layout.width)}
       onStartShouldSetResponder={() => true}
       onResponderGrant={selectValue}

@@ -60,6 +60,15 @@ test('shows the value nearest to a touch', () => {
   expect(screen.getByText('82 kg · 4 Jan 2027')).toBeOnTheScreen();
 });
 
+test('steps back from the latest value with an accessibility action', () => {
+  const chart = renderChart(POINTS);
+
+  fireEvent(chart, 'accessibilityAction', {nativeEvent: {actionName: 'previous'}});
+  fireEvent(chart, 'accessibilityAction', {nativeEvent: {actionName: 'previous'}});
+
+  expect(screen.getByText('82 kg · 4 Jan 2027')).toBeOnTheScreen();
+});
+
 test('has a spoken summary', () => {
   expect(renderChart(POINTS)).toHaveAccessibleName(
     'Weight chart. From 80 kg on 3 Jan 2027 to 81 kg on 19 Jan 2027. Lowest 80 kg, highest 82 kg.',

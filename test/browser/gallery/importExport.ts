@@ -1,4 +1,4 @@
-import {generateExport} from '../../../bench/generateExport';
+import {generateExport} from '../../../bench/history/generateExport';
 import {readImportFixture} from '../../support/importFixtures';
 import type {PreviewApp} from '../support/PreviewApp';
 import type {Scene} from '../support/scene';
