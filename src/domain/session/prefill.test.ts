@@ -46,6 +46,16 @@ test('offers the target again for a straight set that fell short', () => {
   );
 });
 
+test('does not offer the weight of a heavy single for five reps', () => {
+  const target = {sets: 2, reps: 5, weightKg: 90};
+  const lastSession = createSession(target, [
+    {reps: 5, weightKg: 95},
+    {reps: 1, weightKg: 110},
+  ]);
+
+  expect(getPrefilledSets(target, lastSession).map(({weightKg}) => weightKg)).toEqual([95, 90]);
+});
+
 test('repeats warm-up sets without the step', () => {
   const warmupSet = {kind: 'warmup', reps: 10, weightKg: 20};
   const lastSession = createSession({sets: 1, reps: 5, weightKg: 60}, [

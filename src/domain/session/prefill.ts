@@ -56,12 +56,14 @@ function applyStepToSets(
       if (!isCountedSet(set)) {
         return set;
       }
+      // The weight of a set that fell short in reps was never lifted for the target's reps.
+      const keepsWeight = isPyramid && (set.reps ?? 0) >= (base.reps ?? 0);
       const steppedSet: SetLog = {kind: set.kind, weightKg: set.weightKg};
       for (const field of AMOUNT_FIELDS) {
         const targetValue = target[field];
         if (targetValue !== undefined) {
           const isWeight = field === 'weightKg';
-          const surplus = isWeight && !isPyramid ? 0 : (set[field] ?? 0) - (base[field] ?? 0);
+          const surplus = isWeight && !keepsWeight ? 0 : (set[field] ?? 0) - (base[field] ?? 0);
           const value =
             targetValue + (isWeight && isAssisted ? Math.min(surplus, 0) : Math.max(surplus, 0));
           steppedSet[field] = clampValue(roundToStep(value, 0.000001), 0, MAX_AMOUNT[field]);
