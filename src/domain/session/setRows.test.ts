@@ -1,6 +1,6 @@
 import {MAX_SETS} from '../../models/target';
 import {convertToKg} from '../units';
-import {createSetRow, createSetRows, getPendingRows, logSetRows} from './setRows';
+import {createSetRow, createSetRows, findNextRow, getPendingRows, logSetRows} from './setRows';
 
 const COLUMNS = [
   {field: 'weightKg', input: 'weightKg', isOptional: false},
@@ -68,4 +68,24 @@ test('creates no more rows than a task can store', () => {
   const rows = createSetRows([createSet(20, 'warmup')], Array(MAX_SETS).fill(createSet(60)));
 
   expect(rows).toHaveLength(MAX_SETS);
+});
+
+test('the next row follows the last logged set, not a warm-up that was passed over', () => {
+  const rows = [
+    createSetRow(createSet(20, 'warmup')),
+    createSetRow(createSet(80), true),
+    createSetRow(createSet(100)),
+  ];
+
+  expect(findNextRow(rows).set.weightKg).toBe(100);
+});
+
+test('the next row is a counted set that was passed over once the last set is logged', () => {
+  const rows = [
+    createSetRow(createSet(20, 'warmup')),
+    createSetRow(createSet(80)),
+    createSetRow(createSet(100), true),
+  ];
+
+  expect(findNextRow(rows).set.weightKg).toBe(80);
 });

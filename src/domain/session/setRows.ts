@@ -45,6 +45,12 @@ export function getPendingRows(rows: readonly SetRow[]): SetRow[] {
   return rows.filter(row => !row.isLogged && (isCountedSet(row.set) || hasEdits(row)));
 }
 
+/** Returns the row to do next. Rows before the last logged one come last: they were passed over. */
+export function findNextRow(rows: readonly SetRow[]): SetRow | undefined {
+  const lastLoggedIndex = rows.map(row => row.isLogged).lastIndexOf(true);
+  return rows[lastLoggedIndex + 1] ?? getPendingRows(rows)[0];
+}
+
 export function hasEdits(row: SetRow): boolean {
   return Object.keys(row.edits).length > 0;
 }

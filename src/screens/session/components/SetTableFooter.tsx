@@ -5,7 +5,7 @@ import {Button} from '../../../components/Button';
 import {Flame, Plus} from '../../../components/icons';
 import {Text} from '../../../components/Text';
 import {getPlateLoad, getWarmupSets, isBarbellLift} from '../../../domain/session/barbell';
-import {getRowWeightKg} from '../../../domain/session/setRows';
+import {findNextRow, getRowWeightKg} from '../../../domain/session/setRows';
 import type {SetLogger} from '../../../hooks/session/useSetLogger';
 import {useProfile} from '../../../hooks/store/useProfile';
 import type {Exercise} from '../../../models/exercise';
@@ -21,7 +21,7 @@ export function SetTableFooter({logger, exercise}: SetTableFooterProps): ReactEl
   const {t} = useTranslation('session');
   const profile = useProfile();
   const {rows} = logger;
-  const nextRow = rows.find(row => !row.isLogged);
+  const nextRow = findNextRow(rows);
   const weightKg =
     nextRow && isBarbellLift(exercise) ? getRowWeightKg(nextRow, profile.unit) : undefined;
   const plateLoad = weightKg === undefined ? undefined : getPlateLoad(weightKg, profile);

@@ -1,6 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import type {PlanEntry} from '../../../domain/dayPlan';
-import {getRowSeconds} from '../../../domain/session/setRows';
+import {findNextRow, getRowSeconds} from '../../../domain/session/setRows';
 import type {SetLogger} from '../../../hooks/session/useSetLogger';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {CountdownCard, type IntervalSwitch} from './CountdownCard';
@@ -26,7 +26,7 @@ export function TaskPanel({
   children,
 }: TaskPanelProps): ReactElement {
   const {unitSystem} = useFormatters();
-  const nextRow = logger.rows.find(row => !row.isLogged);
+  const nextRow = findNextRow(logger.rows);
   const seconds = nextRow && getRowSeconds(nextRow, logger.columns, unitSystem);
   return (
     <>
