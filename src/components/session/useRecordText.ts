@@ -1,17 +1,18 @@
 import {useTranslation} from 'react-i18next';
 import type {PersonalRecord} from '../../domain/session/records';
-import {roundToStep} from '../../domain/units';
+import {convertFromKg, roundToStep} from '../../domain/units';
 import {useFormatters} from '../../hooks/useFormatters';
 
 /** Returns a function that names a record and formats its value. */
 export function useRecordText(): (record: PersonalRecord) => {label: string; value: string} {
   const {t} = useTranslation('session');
-  const {formatAmount, formatWeight} = useFormatters();
+  const {formatAmount, formatWeight, unitSystem, weightUnit} = useFormatters();
 
   function formatValue({kind, value}: PersonalRecord): string {
     switch (kind) {
       case 'oneRepMaxKg':
-        return formatWeight(roundToStep(value, 0.1));
+        // Rounded after the conversion, as in the chart: rounding kilograms shifts the pounds.
+        return `${roundToStep(convertFromKg(value, unitSystem), 0.1)} ${weightUnit}`;
       case 'weightKg':
       case 'lowestWeightKg':
         return formatWeight(value);
