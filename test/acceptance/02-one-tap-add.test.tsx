@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {readServerTasks} from '../support/accountActions';
-import {pressButton} from '../support/progressActions';
+import {pressButton} from '../support/interactions';
 import {renderSignedInApp} from '../support/renderApp';
 
 test('one tap in Add Task puts Push-up on Today with the target 3 × 10', async () => {

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton} from '../support/progressActions';
+import {pressButton} from '../support/interactions';
 import {createTask} from '../support/records';
 import {renderSignedInApp} from '../support/renderApp';
 import {addPushUp, openTask, rateEffort} from '../support/trainingActions';

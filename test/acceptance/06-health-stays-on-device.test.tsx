@@ -3,8 +3,9 @@ import {collection, doc, getDoc, getDocs} from 'firebase/firestore/lite';
 import {getOwnerFirestore} from '../../dev/seed/accounts';
 import {COLLECTION_NAMES} from '../../src/models/collections';
 import {openChat} from '../support/coachActions';
+import {pressButton} from '../support/interactions';
 import {recordRequests} from '../support/network';
-import {openProgressTab, pressButton, saveEntry} from '../support/progressActions';
+import {openProgressTab, saveEntry} from '../support/progressActions';
 import {createTask} from '../support/records';
 import {renderSignedInApp} from '../support/renderApp';
 

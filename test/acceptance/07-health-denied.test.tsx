@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {openProgressTab, pressButton, saveEntry} from '../support/progressActions';
+import {pressButton} from '../support/interactions';
+import {openProgressTab, saveEntry} from '../support/progressActions';
 import {renderSignedInApp} from '../support/renderApp';
 
 async function denyHealthAccess() {

@@ -6,7 +6,7 @@ import {validatePlan} from '../../functions/src/coach/validatePlan';
 import {listProgramCandidates} from '../../src/domain/planner/exerciseSelection';
 import {createJsonResponse, createPlanOutput, startModelStub} from '../fakes/modelStub';
 import {CATALOG} from '../support/coachContext';
-import {pressButton} from '../support/progressActions';
+import {pressButton} from '../support/interactions';
 import {renderSignedInApp} from '../support/renderApp';
 
 const PROFILE = {equipment: ['dumbbell'], availableDays: [1, 3, 5], sessionMinutes: 45};

@@ -1,11 +1,10 @@
 import {
   listUserKeys,
-  pressButton,
   readServerTasks,
   submitAccountDeletion,
-  typeText,
   waitForWelcome,
 } from '../support/accountActions';
+import {pressLastButton, typeText} from '../support/interactions';
 import {renderAppAs, renderSignedInApp} from '../support/renderApp';
 
 test('after the account is deleted, sign-in fails and the data is gone from both devices', async () => {
@@ -15,10 +14,10 @@ test('after the account is deleted, sign-in fails and the data is gone from both
   expect(listUserKeys(app)).not.toEqual([]);
 
   await submitAccountDeletion(app);
-  await pressButton(app, 'I already have an account');
-  await typeText(app, 'Email', app.account.email);
-  await typeText(app, 'Password', app.account.password);
-  await pressButton(app, 'Sign in');
+  await pressLastButton('I already have an account', app.screen);
+  await typeText('Email', app.account.email, app.screen);
+  await typeText('Password', app.account.password, app.screen);
+  await pressLastButton('Sign in', app.screen);
 
   expect(await app.screen.findByText(/email and password don't match/)).toBeOnTheScreen();
   expect(listUserKeys(app)).toEqual([]);

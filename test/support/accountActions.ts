@@ -1,23 +1,14 @@
-import {fireEvent} from '@testing-library/react-native';
 import {collection, getDocs} from 'firebase/firestore/lite';
 import {getOwnerFirestore} from '../../dev/seed/accounts';
 import type {DailyTask} from '../../src/models/dailyTask';
+import {pressLastButton, typeText} from './interactions';
 import type {SignedInTestApp} from './renderApp';
-
-export async function pressButton({screen}: SignedInTestApp, name: string) {
-  // A dialog's button follows the row that opened it, and may have the same name.
-  fireEvent.press((await screen.findAllByRole('button', {name})).at(-1)!);
-}
-
-export async function typeText({screen}: SignedInTestApp, label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 export async function submitAccountDeletion(app: SignedInTestApp, password = app.account.password) {
   await app.navigate('Account');
-  await pressButton(app, 'Delete account');
-  await typeText(app, 'Enter your password to confirm', password);
-  await pressButton(app, 'Delete my account');
+  await pressLastButton('Delete account', app.screen);
+  await typeText('Enter your password to confirm', password, app.screen);
+  await pressLastButton('Delete my account', app.screen);
 }
 
 export async function waitForWelcome({screen}: SignedInTestApp) {

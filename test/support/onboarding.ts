@@ -1,32 +1,32 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createUniqueEmail, TEST_PASSWORD} from '../../dev/testLogins';
-import {pressButton} from './progressActions';
+import {pressButton, pressCheckbox, pressTab, typeText} from './interactions';
 import {renderApp} from './renderApp';
 import {TestDevice} from './TestDevice';
 
 /** Fills in and submits the sign-up form, starting from the welcome pages. */
 export async function submitSignUp(email: string, password = TEST_PASSWORD) {
   await pressButton('Skip');
-  fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await typeText('Email', email);
+  await typeText('Password', password);
   await pressButton('Create account');
 }
 
 /** Fills in and submits the sign-in form, starting from the welcome pages. */
 export async function submitSignIn(email: string, password = TEST_PASSWORD) {
   await pressButton('I already have an account');
-  fireEvent.changeText(await screen.findByLabelText('Email'), email);
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await typeText('Email', email);
+  await typeText('Password', password);
   await pressButton('Sign in');
 }
 
 /** Sets up a metric profile named Alex with a strength goal, and declines health access. */
 export async function completeProfileSetup() {
-  fireEvent.changeText(await screen.findByLabelText('Name (optional)'), 'Alex');
-  fireEvent.changeText(screen.getByLabelText('Birth year'), '1994');
-  fireEvent.press(screen.getByRole('tab', {name: 'kg and km'}));
+  await typeText('Name (optional)', 'Alex');
+  await typeText('Birth year', '1994');
+  await pressTab('kg and km');
   await pressButton('Continue');
-  fireEvent.press(await screen.findByRole('checkbox', {name: 'Get stronger'}));
+  await pressCheckbox('Get stronger');
   await pressButton('Continue');
   await screen.findByText('Days you can train');
   await pressButton('Continue');

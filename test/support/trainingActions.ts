@@ -1,9 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {pressButton} from './progressActions';
-
-export async function pressCheckbox(name: string) {
-  fireEvent.press(await screen.findByRole('checkbox', {name}));
-}
+import {pressButton, pressCheckbox} from './interactions';
 
 /** Ticks a checkbox and waits until it shows as ticked. */
 export async function tickCheckbox(name: string) {

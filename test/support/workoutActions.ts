@@ -1,5 +1,5 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
-import {pressButton} from './progressActions';
+import {screen, waitFor} from '@testing-library/react-native';
+import {pressButton} from './interactions';
 import {TEST_DATE} from './records';
 import type {TestApp} from './TestApp';
 import {TestDevice} from './TestDevice';
@@ -7,10 +7,6 @@ import {TestDevice} from './TestDevice';
 /** Returns a device whose date is `TEST_DATE`, a Thursday. */
 export function createThursdayDevice() {
   return new TestDevice({today: TEST_DATE});
-}
-
-export async function pressTab(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('tab', {name}));
 }
 
 export async function openSegment(app: TestApp, segment: 'mine' | 'library' | 'programs') {

@@ -3,12 +3,11 @@ import {signInWithEmailAndPassword, signOut} from 'firebase/auth';
 import Toast from 'react-native-toast-message';
 import {
   listUserKeys,
-  pressButton,
   readServerTasks,
   submitAccountDeletion,
-  typeText,
   waitForWelcome,
 } from '../../../test/support/accountActions';
+import {pressButton, pressLastButton, typeText} from '../../../test/support/interactions';
 import {seedOfflineUser} from '../../../test/support/offlineUser';
 import {createTask} from '../../../test/support/records';
 import {renderApp, renderOfflineApp, renderSignedInApp} from '../../../test/support/renderApp';
@@ -51,7 +50,7 @@ describe('the sync status', () => {
     await screen.findByText("Check your phone's date");
     await app.navigate('Account');
 
-    await pressButton(app, 'Sync now');
+    await pressButton('Sync now');
     await screen.findByRole('button', {name: 'Sync now', busy: false});
 
     expect(
@@ -72,9 +71,9 @@ describe('an expired sign-in', () => {
     app.device.requests.length = 0;
     await app.setOnline(true);
 
-    await pressButton(app, 'Sign in again');
-    await typeText(app, 'Password', app.account.password);
-    await pressButton(app, 'Sign in');
+    await pressButton('Sign in again');
+    await typeText('Password', app.account.password);
+    await pressLastButton('Sign in');
     await screen.findByText('All changes synced');
 
     expect((await readServerTasks(app.account.uid)).map(task => task.status)).toEqual([
@@ -95,8 +94,8 @@ describe('signing out', () => {
     await completeTask('A');
     await app.navigate('Account');
 
-    await pressButton(app, 'Sign out');
-    await pressButton(app, 'Sign out');
+    await pressLastButton('Sign out');
+    await pressLastButton('Sign out');
     await waitForWelcome(app);
 
     expect(await readServerTasks(app.account.uid)).toMatchObject([{status: 'done'}]);
@@ -107,7 +106,7 @@ describe('signing out', () => {
     const app = await renderOfflineApp(createTaskSeed(['A']));
     await app.navigate('Account');
 
-    await pressButton(app, 'Sign out');
+    await pressLastButton('Sign out');
 
     expect(await screen.findByText(/2 changes haven't been backed up/)).toBeOnTheScreen();
   });
@@ -122,9 +121,9 @@ describe('signing out', () => {
     await app.waitForTabs();
     await app.navigate('Account');
 
-    await pressButton(app, 'Sign out');
+    await pressLastButton('Sign out');
     await screen.findByText(/exist only on this phone/);
-    await pressButton(app, 'Sign out anyway');
+    await pressButton('Sign out anyway');
     await waitForWelcome(app);
 
     expect(listUserKeys(app)).toEqual([]);
@@ -135,10 +134,10 @@ describe('changing the password', () => {
   async function submitPasswordChange(currentPassword: string | undefined, newPassword: string) {
     const app = await renderSignedInApp();
     await app.navigate('Account');
-    await pressButton(app, 'Change password');
-    await typeText(app, 'Current password', currentPassword ?? app.account.password);
-    await typeText(app, 'New password', newPassword);
-    await pressButton(app, 'Save new password');
+    await pressButton('Change password');
+    await typeText('Current password', currentPassword ?? app.account.password);
+    await typeText('New password', newPassword);
+    await pressButton('Save new password');
     return app;
   }
 

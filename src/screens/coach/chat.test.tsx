@@ -2,7 +2,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {collection, getDocs} from 'firebase/firestore/lite';
 import {getOwnerFirestore} from '../../../dev/seed/accounts';
 import {openChat, sendMessage} from '../../../test/support/coachActions';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton} from '../../../test/support/interactions';
 import {renderSignedInApp} from '../../../test/support/renderApp';
 import {tickCheckbox} from '../../../test/support/trainingActions';
 import {createSquatSeed} from '../../../test/support/trainingSeeds';

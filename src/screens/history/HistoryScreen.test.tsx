@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton} from '../../../test/support/interactions';
 import {TEST_DATE} from '../../../test/support/records';
 import {renderOfflineApp} from '../../../test/support/renderApp';
 import {TestDevice} from '../../../test/support/TestDevice';

@@ -6,6 +6,7 @@ import {
   createStrongCsv,
   readImportFixture,
 } from '../../../test/support/importFixtures';
+import {pressEnabledButton} from '../../../test/support/interactions';
 import {renderOfflineApp, renderSignedInApp} from '../../../test/support/renderApp';
 import {TestDevice} from '../../../test/support/TestDevice';
 import {parseBackup} from '../../domain/import/backup';
@@ -21,25 +22,21 @@ async function openScreen(seed = {}) {
   return app;
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name, disabled: false}));
-}
-
 async function pickFile(app, file, buttonName: string | RegExp = 'Choose a CSV file') {
   app.device.fileAccess.setPickedFile(file);
-  await pressButton(buttonName);
+  await pressEnabledButton(buttonName);
 }
 
 async function confirmImport() {
-  await pressButton(/^Import \d+ workout/);
+  await pressEnabledButton(/^Import \d+ workout/);
   await screen.findByText('Your history is here');
-  await pressButton('Done');
+  await pressEnabledButton('Done');
 }
 
 async function shareFile(app, buttonName) {
   const {sharedFiles} = app.device.fileAccess;
   const fileCount = sharedFiles.length;
-  await pressButton(buttonName);
+  await pressEnabledButton(buttonName);
   await waitFor(() => expect(sharedFiles).toHaveLength(fileCount + 1));
   return sharedFiles[fileCount];
 }
@@ -65,7 +62,7 @@ describe('import', () => {
     await pickFile(app, {name: 'strong.csv', text: createStrongCsv([{weight: '100'}])});
 
     fireEvent.press(await screen.findByRole('radio', {name: /Pounds and miles/}));
-    await pressButton('Continue');
+    await pressEnabledButton('Continue');
     await confirmImport();
 
     expect((await readRecords(app)).dailyTasks[0].setLogs[0].weightKg).toBeCloseTo(45.36);
@@ -85,9 +82,9 @@ describe('import', () => {
     const app = await openScreen();
     await pickFile(app, {...HEVY_FILE, text: HEVY_FILE.text.replaceAll('Plank', 'Gainage')});
 
-    await pressButton('Match Gainage to the library');
+    await pressEnabledButton('Match Gainage to the library');
     fireEvent.changeText(await screen.findByLabelText(/^Search/), 'side plank');
-    await pressButton(/Side plank/);
+    await pressEnabledButton(/Side plank/);
     await confirmImport();
 
     expect((await readRecords(app)).dailyTasks.map(({exerciseId}) => exerciseId)).toContain(
@@ -100,7 +97,7 @@ describe('import', () => {
     const pendingFile = {name: 'slow.csv', sizeBytes: 1, readText: () => new Promise(() => {})};
     jest.spyOn(app.device.fileAccess, 'pickFile').mockResolvedValue(pendingFile);
 
-    await pressButton('Choose a CSV file');
+    await pressEnabledButton('Choose a CSV file');
 
     expect(await screen.findByRole('progressbar', {name: 'Reading your file'})).toBeOnTheScreen();
   });
@@ -130,8 +127,8 @@ describe('import', () => {
     await app.waitForTabs();
     await app.navigate('ImportExport');
 
-    await pressButton('Undo import of hevy.csv');
-    await pressButton('Remove workouts');
+    await pressEnabledButton('Undo import of hevy.csv');
+    await pressEnabledButton('Remove workouts');
     await screen.findByText('Import undone');
 
     expect(await readRecords(app)).toMatchObject({dailyTasks: [], userBadges: []});
@@ -160,8 +157,8 @@ describe('sync', () => {
     await confirmImport();
     await waitForServerRecords(app, {deleted: false});
 
-    await pressButton('Undo import of hevy.csv');
-    await pressButton('Remove workouts');
+    await pressEnabledButton('Undo import of hevy.csv');
+    await pressEnabledButton('Remove workouts');
 
     await waitForServerRecords(app, {deleted: true});
   });
@@ -179,7 +176,7 @@ describe('an interrupted import', () => {
     await pickFile(app, file);
     storage.setItem = (key, value) =>
       key.includes(dates[0]) ? Promise.reject(new Error('Disk full')) : setItem(key, value);
-    await pressButton('Import 3 workouts');
+    await pressEnabledButton('Import 3 workouts');
     await screen.findByText(/The import stopped partway/);
     storage.setItem = setItem;
     await app.restart();
@@ -193,7 +190,7 @@ describe('an interrupted import', () => {
 
     await pickFile(app, file, 'Finish import');
     await screen.findByText('Your history is here');
-    await pressButton('Done');
+    await pressEnabledButton('Done');
 
     expect((await readRecords(app)).dailyTasks.map(({date}) => date)).toEqual(dates);
   });
@@ -201,8 +198,8 @@ describe('an interrupted import', () => {
   test('can be undone', async () => {
     const app = await interruptImport();
 
-    await pressButton('Undo import');
-    await pressButton('Remove workouts');
+    await pressEnabledButton('Undo import');
+    await pressEnabledButton('Remove workouts');
     await screen.findByText('Import undone');
 
     expect((await readRecords(app)).dailyTasks).toEqual([]);
@@ -233,7 +230,7 @@ describe('bad files', () => {
       .spyOn(app.device.fileAccess, 'pickFile')
       .mockResolvedValue({name: 'big.csv', sizeBytes: 25_000_001, readText});
 
-    await pressButton('Choose a CSV file');
+    await pressEnabledButton('Choose a CSV file');
 
     expect(await screen.findByText(/over 25 MB/)).toBeOnTheScreen();
     expect(readText).not.toHaveBeenCalled();
@@ -247,7 +244,7 @@ describe('bad files', () => {
 
     await pickFile(app, HEVY_FILE, /Restore a backup/);
     await screen.findByText(/It isn't a Tickset backup/);
-    await pressButton('Go back');
+    await pressEnabledButton('Go back');
 
     expect((await readRecords(app)).dailyTasks).toEqual(dailyTasks);
   });
@@ -263,7 +260,7 @@ describe('export and restore', () => {
   test('shares no CSV before a set has been logged', async () => {
     const app = await openScreen();
 
-    await pressButton(/Export history/);
+    await pressEnabledButton(/Export history/);
 
     expect(await screen.findByText(/nothing to export yet/)).toBeOnTheScreen();
     expect(app.device.fileAccess.sharedFiles).toEqual([]);
@@ -273,7 +270,7 @@ describe('export and restore', () => {
     const app = await openScreen();
 
     await pickFile(app, BACKUP_FILE, /Restore a backup/);
-    await pressButton('Restore');
+    await pressEnabledButton('Restore');
     await screen.findByText('Backup restored');
 
     expect(await readRecords(app)).toMatchObject({

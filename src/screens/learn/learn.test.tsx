@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {pressButton} from '../../../test/support/interactions';
 import {renderOfflineApp, renderSignedInApp} from '../../../test/support/renderApp';
 
 const TITLE = 'Why rest days make you stronger';
@@ -17,12 +18,8 @@ async function openArticle() {
   return app;
 }
 
-function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', {name}));
-}
-
 async function playUntil(currentTime: number) {
-  pressButton('Play');
+  await pressButton('Play');
   emitPlayerEvent('onProgress', {currentTime});
   await screen.findByText(`0:${currentTime}`);
 }
@@ -62,7 +59,7 @@ test('creates the native player, with background playback, only after Play', asy
   await openArticle();
   expect(screen.queryByTestId('audioOutput')).toBeNull();
 
-  pressButton('Play');
+  await pressButton('Play');
 
   expect(screen.getByTestId('audioOutput').props).toMatchObject({
     playInBackground: true,
@@ -88,7 +85,7 @@ test('resumes from the saved position after a restart', async () => {
   await app.waitForTabs();
   await app.navigate('Article', {articleId: 'rest_days'});
   await screen.findByText('0:42');
-  pressButton('Play');
+  await pressButton('Play');
 
   expect(screen.getByTestId('audioOutput').props.src.startPosition).toBe(42_000);
 });
@@ -99,7 +96,7 @@ test('retries from the same position after a playback error', async () => {
   emitPlayerEvent('onError', {error: {}});
   await screen.findByText("Couldn't play. Try again.");
 
-  pressButton('Play');
+  await pressButton('Play');
 
   expect(screen.getByTestId('audioOutput').props.src.startPosition).toBe(20_000);
 });

@@ -3,8 +3,8 @@ import {doc, getDoc} from 'firebase/firestore/lite';
 import {createAccount, getOwnerFirestore} from '../../../dev/seed/accounts';
 import {seedUser} from '../../../dev/seed/seedUser';
 import {createUniqueEmail} from '../../../dev/testLogins';
+import {pressButton} from '../../../test/support/interactions';
 import {signUpThroughScreens, submitSignIn, submitSignUp} from '../../../test/support/onboarding';
-import {pressButton} from '../../../test/support/progressActions';
 import {renderApp, renderSignedInApp} from '../../../test/support/renderApp';
 
 test('offers Get started after a swipe to the last page', async () => {

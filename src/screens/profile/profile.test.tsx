@@ -1,6 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import type {UserSeed} from '../../../dev/seed/seedUser';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton} from '../../../test/support/interactions';
 import {renderOfflineApp} from '../../../test/support/renderApp';
 import type {TestApp} from '../../../test/support/TestApp';
 

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {writeHealthEntries} from '../../../test/support/healthData';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton} from '../../../test/support/interactions';
 import {renderOfflineApp} from '../../../test/support/renderApp';
 import {createHealthRepository} from '../../db/health/healthRepository';
 

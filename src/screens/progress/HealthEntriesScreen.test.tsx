@@ -1,6 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {writeHealthEntries} from '../../../test/support/healthData';
-import {pressButton, saveEntry} from '../../../test/support/progressActions';
+import {pressButton} from '../../../test/support/interactions';
+import {saveEntry} from '../../../test/support/progressActions';
 import {TEST_DATE} from '../../../test/support/records';
 import {renderOfflineApp} from '../../../test/support/renderApp';
 import {TestDevice} from '../../../test/support/TestDevice';

@@ -1,12 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {controlAppState} from '../../../test/support/appState';
 import {writeHealthEntries} from '../../../test/support/healthData';
-import {
-  openProgressTab,
-  pressButton,
-  saveEntry,
-  submitEntry,
-} from '../../../test/support/progressActions';
+import {pressButton} from '../../../test/support/interactions';
+import {openProgressTab, saveEntry, submitEntry} from '../../../test/support/progressActions';
 import {createDoneTask, TEST_DATE} from '../../../test/support/records';
 import {renderOfflineApp} from '../../../test/support/renderApp';
 import {TestDevice} from '../../../test/support/TestDevice';

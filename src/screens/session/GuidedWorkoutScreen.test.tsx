@@ -1,9 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {controlAppState} from '../../../test/support/appState';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton, pressCheckbox} from '../../../test/support/interactions';
 import {renderOfflineApp} from '../../../test/support/renderApp';
 import {TestDevice} from '../../../test/support/TestDevice';
-import {pressCheckbox, rateEffort, tickCheckbox} from '../../../test/support/trainingActions';
+import {rateEffort, tickCheckbox} from '../../../test/support/trainingActions';
 import {createSquatSeed, createWorkoutSeed, SQUAT} from '../../../test/support/trainingSeeds';
 
 const SUPERSET_SEED = createWorkoutSeed([

@@ -1,8 +1,8 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {KeyboardAvoidingView, ScrollView} from 'react-native';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton, pressCheckbox, typeText} from '../../../test/support/interactions';
 import {renderOfflineApp} from '../../../test/support/renderApp';
-import {openTask, pressCheckbox, tickCheckbox} from '../../../test/support/trainingActions';
+import {openTask, tickCheckbox} from '../../../test/support/trainingActions';
 import {createSquatSeed, EASY_SQUATS, SQUAT} from '../../../test/support/trainingSeeds';
 import * as checkboxModule from '../../components/Checkbox';
 
@@ -10,10 +10,6 @@ async function renderSquat(seed = createSquatSeed()) {
   const app = await renderOfflineApp(seed);
   await openTask('Back squat');
   return app;
-}
-
-function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 function getCheckedStates() {
@@ -41,7 +37,7 @@ describe('logging sets', () => {
 
   test('Save logs the sets as shown and returns to Today', async () => {
     await renderSquat();
-    typeText('Set 1 weight', '62,5');
+    await typeText('Set 1 weight', '62,5');
 
     await pressButton('Save');
 
@@ -60,7 +56,7 @@ describe('logging sets', () => {
 
   test('reads a typed weight as pounds in imperial units', async () => {
     await renderSquat({...createSquatSeed(), profile: {unit: 'imperial'}});
-    typeText('Set 1 weight', '115');
+    await typeText('Set 1 weight', '115');
 
     await pressButton('Save');
 
@@ -72,7 +68,7 @@ describe('logging sets', () => {
     ['Set 1 reps', '5000', 'Enter 1,000 or less'],
   ])('keeps the text of %s "%s" and shows an inline message', async (label, text, message) => {
     await renderSquat();
-    typeText(label, text);
+    await typeText(label, text);
 
     await pressCheckbox('Set 1 done');
 
@@ -83,7 +79,7 @@ describe('logging sets', () => {
 
   test('asks before logging more than twice the target weight', async () => {
     await renderSquat();
-    typeText('Set 1 weight', '625');
+    await typeText('Set 1 weight', '625');
 
     await pressCheckbox('Set 1 done');
 
@@ -103,7 +99,7 @@ describe('logging sets', () => {
 
   test('asks before discarding typed text', async () => {
     await renderSquat();
-    typeText('Set 2 reps', '7');
+    await typeText('Set 2 reps', '7');
 
     await pressButton('Back');
 
@@ -144,7 +140,7 @@ describe('around the sets', () => {
   test('shows the plates for the typed weight', async () => {
     await renderSquat();
 
-    typeText('Set 1 weight', '72.5');
+    await typeText('Set 1 weight', '72.5');
 
     expect(await screen.findByText('Each side: 25 + 1.25')).toBeOnTheScreen();
   });

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {controlAppState} from '../../../test/support/appState';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton} from '../../../test/support/interactions';
 import {renderOfflineApp} from '../../../test/support/renderApp';
 import {TestDevice} from '../../../test/support/TestDevice';
 import {openTask, tickCheckbox} from '../../../test/support/trainingActions';

@@ -1,17 +1,17 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {fireSwipe} from '../../../test/support/gestures';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton, pressCheckbox} from '../../../test/support/interactions';
 import {createWorkout, createWorkoutTask, TEST_DATE} from '../../../test/support/records';
 import {renderOfflineApp} from '../../../test/support/renderApp';
 import {TestDevice} from '../../../test/support/TestDevice';
-import {openTaskMenu, pressCheckbox, tickCheckbox} from '../../../test/support/trainingActions';
+import {openTaskMenu, tickCheckbox} from '../../../test/support/trainingActions';
 import {
   createPushUpSeed,
   createWorkoutSeed,
   FULL_BODY_SEED,
 } from '../../../test/support/trainingSeeds';
-import * as thumbnailModule from '../../components/exercises/ExerciseThumbnail';
+import * as rowTextModule from './components/TaskRowText';
 
 const PUSH_UP_CHECKBOX = 'Complete Push-up';
 const TUESDAY_AND_SATURDAY_SEED = {
@@ -119,15 +119,15 @@ describe('completing and skipping', () => {
   });
 
   test.each([5, 25])('completing one of %d tasks renders only that row', async taskCount => {
-    const thumbnail = jest.spyOn(thumbnailModule, 'ExerciseThumbnail');
+    const rowText = jest.spyOn(rowTextModule, 'TaskRowText');
     await renderToday(
       createWorkoutSeed([{}, ...Array(taskCount - 1).fill({exerciseId: 'glute_bridge'})]),
     );
-    thumbnail.mockClear();
+    rowText.mockClear();
 
     await tickCheckbox(PUSH_UP_CHECKBOX);
 
-    expect(new Set(thumbnail.mock.calls.map(([props]) => props.exerciseId))).toEqual(
+    expect(new Set(rowText.mock.calls.map(([{entry}]) => entry.task.exerciseId))).toEqual(
       new Set(['push_up']),
     );
   });

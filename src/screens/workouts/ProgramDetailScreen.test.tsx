@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton, pressCheckbox} from '../../../test/support/interactions';
 import {renderOfflineApp} from '../../../test/support/renderApp';
-import {pressCheckbox, tickCheckbox} from '../../../test/support/trainingActions';
+import {tickCheckbox} from '../../../test/support/trainingActions';
 import {storeQueryData} from '../../../test/support/queryCache';
 import {
   createThursdayDevice,

@@ -1,12 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton, pressCheckbox, pressTab, typeText} from '../../../test/support/interactions';
 import {renderOfflineApp} from '../../../test/support/renderApp';
-import {pressCheckbox, tickCheckbox} from '../../../test/support/trainingActions';
+import {tickCheckbox} from '../../../test/support/trainingActions';
 import {createSquatSeed, EASY_SQUATS} from '../../../test/support/trainingSeeds';
 import {
   addExercise,
   createThursdayDevice,
-  pressTab,
   saveWorkout,
   submitSheet,
 } from '../../../test/support/workoutActions';
@@ -16,10 +15,6 @@ async function openEditor(seed?, workoutId = seed && 'workout') {
   const app = await renderOfflineApp(seed, createThursdayDevice());
   await app.navigate('WorkoutEditor', {workoutId});
   return app;
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 describe('bad input', () => {

@@ -1,12 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton, pressCheckbox, pressTab} from '../../../test/support/interactions';
 import {renderOfflineApp} from '../../../test/support/renderApp';
-import {openTaskMenu, pressCheckbox, tickCheckbox} from '../../../test/support/trainingActions';
+import {openTaskMenu, tickCheckbox} from '../../../test/support/trainingActions';
 import {
   createThursdayDevice,
   openSegment,
   openToday,
-  pressTab,
   submitSheet,
 } from '../../../test/support/workoutActions';
 import {createUpperBodySeed} from '../../../test/support/workoutSeeds';

@@ -1,8 +1,8 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {readServerTasks} from '../../../test/support/accountActions';
-import {pressButton} from '../../../test/support/progressActions';
+import {pressButton, pressCheckbox} from '../../../test/support/interactions';
 import {renderAppAs, renderSignedInApp} from '../../../test/support/renderApp';
-import {pressCheckbox, tickCheckbox} from '../../../test/support/trainingActions';
+import {tickCheckbox} from '../../../test/support/trainingActions';
 import {addExercise, createThursdayDevice, saveWorkout} from '../../../test/support/workoutActions';
 
 test('a workout built and started offline reaches a second device with no duplicate task', async () => {
