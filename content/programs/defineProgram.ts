@@ -1,5 +1,5 @@
 import {estimateMinutes} from '../../src/domain/duration';
-import {EQUIPMENT} from '../../src/models/exercise';
+import {createExerciseMap, EQUIPMENT} from '../../src/models/exercise';
 import type {ProgramWithPlan} from '../../src/models/program';
 import {exercises} from '../exercises';
 
@@ -10,7 +10,7 @@ const SESSION_MINUTES_STEP = 5;
 
 /** Derives the figures that a program advertises from its blocks, so that they cannot disagree. */
 export function defineProgram(definition: ProgramDefinition): ProgramWithPlan {
-  const exerciseMap = new Map(exercises.map(exercise => [exercise.id, exercise]));
+  const exerciseMap = createExerciseMap(exercises);
   const weeklySessions = definition.blocks.flatMap(block =>
     Array.from({length: block.weekCount}, () => block.sessions),
   );

@@ -3,12 +3,13 @@ import {addTasksToSummary, createEmptySummary} from '../../src/domain/historySum
 import {pickTarget} from '../../src/domain/prescription';
 import {resolveTarget} from '../../src/domain/resolveTarget';
 import {getMetric} from '../../src/domain/substitutes';
+import {createExerciseMap} from '../../src/models/exercise';
 import {PROGRAM_CATEGORIES} from '../../src/models/program';
 import {createDoneTask} from '../../test/support/records';
 import {exercises} from '../exercises';
 import {programs} from '.';
 
-const exerciseMap = new Map(exercises.map(exercise => [exercise.id, exercise]));
+const exerciseMap = createExerciseMap(exercises);
 const LONG_PROGRAM_WEEKS = 8;
 
 function getWeeklyMinutes({sessions}) {

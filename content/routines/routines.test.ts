@@ -1,10 +1,11 @@
 import {estimateMinutes} from '../../src/domain/duration';
 import {getMetric} from '../../src/domain/substitutes';
+import {createExerciseMap} from '../../src/models/exercise';
 import {GOAL_TYPES} from '../../src/models/goal';
 import {exercises} from '../exercises';
 import {routines} from '.';
 
-const exerciseMap = new Map(exercises.map(exercise => [exercise.id, exercise]));
+const exerciseMap = createExerciseMap(exercises);
 
 test('has at least 24 routines with distinct ids', () => {
   expect(routines.length).toBeGreaterThanOrEqual(24);

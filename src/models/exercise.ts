@@ -127,3 +127,7 @@ export type CustomExercise = z.infer<typeof customExerciseSchema>;
 
 /** Catalog and custom exercises by id. */
 export type ExerciseMap = ReadonlyMap<string, Exercise>;
+
+export function createExerciseMap(exercises: readonly Exercise[]): ExerciseMap {
+  return new Map(exercises.map(exercise => [exercise.id, exercise]));
+}

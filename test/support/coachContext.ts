@@ -1,7 +1,8 @@
 import {exercises} from '../../content/exercises';
 import type {CoachContext, ProgramOptions} from '../../src/models/coach';
+import {createExerciseMap} from '../../src/models/exercise';
 
-export const CATALOG = new Map(exercises.map(exercise => [exercise.id, exercise]));
+export const CATALOG = createExerciseMap(exercises);
 
 export const DUMBBELL_OPTIONS: ProgramOptions = {
   goals: ['muscle'],

@@ -1,6 +1,7 @@
 import type {UserSeed} from '../../dev/seed/seedUser';
 import {programs, exercises} from '../../content';
 import {getEnrollmentChanges} from '../../src/domain/enrollmentRecords';
+import {createExerciseMap} from '../../src/models/exercise';
 import type {WorkoutTask} from '../../src/models/workout';
 import {createTrainingData, createWorkout, createWorkoutTask, TEST_DATE} from './records';
 
@@ -32,7 +33,7 @@ export function createEnrolledSeed(programId: string): UserSeed {
         [2, 4, 6],
         {
           data: createTrainingData(),
-          exercises: new Map(exercises.map(exercise => [exercise.id, exercise])),
+          exercises: createExerciseMap(exercises),
           today,
         },
       ),

@@ -1,5 +1,5 @@
 import type {Firestore} from 'firebase-admin/firestore';
-import {exerciseSchema, type ExerciseMap} from '../../../src/models/exercise';
+import {createExerciseMap, exerciseSchema, type ExerciseMap} from '../../../src/models/exercise';
 
 const CACHE_DURATION_MS = 10 * 60 * 1000;
 
@@ -15,7 +15,7 @@ export function createCatalogReader(
       const exercises = docs.flatMap(
         snapshot => exerciseSchema.safeParse({...snapshot.data(), id: snapshot.id}).data ?? [],
       );
-      const catalog = new Map(exercises.map(exercise => [exercise.id, exercise]));
+      const catalog = createExerciseMap(exercises);
       cache = {catalog, expiresAt: getNow() + CACHE_DURATION_MS};
     }
     return cache.catalog;

@@ -1,5 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 import {estimateMinutes} from '../../../src/domain/duration';
+import {createExerciseMap} from '../../../src/models/exercise';
 import {programPlanSchema, type ProgramPlan} from '../../../src/models/program';
 import type {PlanInput} from './coachEngine';
 import {hasPositiveAmount} from './validateProposal';
@@ -15,7 +16,7 @@ export function countWeeks({blocks}: ProgramPlan): number {
 export function validatePlan(draft: unknown, input: PlanInput): ProgramPlan {
   const plan = programPlanSchema.parse(draft);
   const {availableDays, sessionMinutes} = input.options;
-  const allowedExercises = new Map(input.allowedExercises.map(exercise => [exercise.id, exercise]));
+  const allowedExercises = createExerciseMap(input.allowedExercises);
   if (countWeeks(plan) > MAX_GENERATED_WEEKS) {
     throw new Error(`plan has ${countWeeks(plan)} weeks, over ${MAX_GENERATED_WEEKS}`);
   }

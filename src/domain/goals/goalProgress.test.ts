@@ -6,6 +6,7 @@ import {
   TEST_DATE,
 } from '../../../test/support/records';
 import type {DailyTask} from '../../models/dailyTask';
+import {createExerciseMap} from '../../models/exercise';
 import type {Goal} from '../../models/goal';
 import {createPlanContext} from '../dayPlan';
 import {getGoalProgress} from './goalProgress';
@@ -31,7 +32,7 @@ function getProgress(
     active: true,
     ...fields,
   };
-  const exerciseMap = new Map(EXERCISES.map(exercise => [exercise.id, exercise]));
+  const exerciseMap = createExerciseMap(EXERCISES);
   return getGoalProgress(
     goal,
     createPlanContext(createTrainingData({tasks}), exerciseMap, TEST_DATE),

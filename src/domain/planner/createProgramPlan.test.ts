@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import {exercises} from '../../../content/exercises';
-import {EQUIPMENT, EXPERIENCE_LEVELS} from '../../models/exercise';
+import {createExerciseMap, EQUIPMENT, EXPERIENCE_LEVELS} from '../../models/exercise';
 import {GOAL_TYPES} from '../../models/goal';
 import {programPlanSchema} from '../../models/program';
 import {estimateMinutes} from '../duration';
 import {createProgramPlan} from './createProgramPlan';
 
-const exerciseMap = new Map(exercises.map(exercise => [exercise.id, exercise]));
+const exerciseMap = createExerciseMap(exercises);
 const getExercise = task => exerciseMap.get(task.exerciseId);
 const listSessions = plan => plan.blocks.flatMap(block => block.sessions);
 

@@ -1,9 +1,10 @@
 import {exercises, programs, routines} from '../../../content';
+import {createExerciseMap} from '../../models/exercise';
 import {GOAL_TYPES} from '../../models/goal';
 import {isFitting, sortByFit, sortPrograms, type FitProfile, type FitTraits} from './profileFit';
 import {createLibraryRoutine, filterRoutines} from './routineLibrary';
 
-const exerciseMap = new Map(exercises.map(exercise => [exercise.id, exercise]));
+const exerciseMap = createExerciseMap(exercises);
 const library = routines.map(routine => createLibraryRoutine(routine, exerciseMap));
 const beginner: FitProfile = {
   experience: 'beginner',

@@ -1,5 +1,6 @@
 import {useMemo, type PropsWithChildren, type ReactElement} from 'react';
 import {mergeExercises} from '../../domain/customExercises';
+import {createExerciseMap} from '../../models/exercise';
 import {useStoreSelector} from '../store/useStoreSelector';
 import {useCatalogItems} from './useCatalogItems';
 import {useCatalogPrefetch} from './useCatalogPrefetch';
@@ -13,7 +14,7 @@ export function CatalogProvider({children}: PropsWithChildren): ReactElement {
 
   const merged = useMemo(() => {
     const exercises = mergeExercises(items, customExercises);
-    return {exercises, exerciseMap: new Map(exercises.map(exercise => [exercise.id, exercise]))};
+    return {exercises, exerciseMap: createExerciseMap(exercises)};
   }, [items, customExercises]);
   const catalog = useMemo(() => ({...merged, status, retry}), [merged, status, retry]);
 

@@ -11,6 +11,7 @@ import {renderApp} from '../../../test/support/renderApp';
 import {TestDevice} from '../../../test/support/TestDevice';
 import {getEnrollmentChanges} from '../../domain/enrollmentRecords';
 import {entitlementKeys} from '../../hooks/entitlement/entitlementQueries';
+import {createExerciseMap} from '../../models/exercise';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -54,7 +55,7 @@ describe('offline with a cache older than 24 hours', () => {
 
   test('keeps an enrolled PRO program on Today after expiresAt', async () => {
     const program = programs.find(({isPro}) => isPro);
-    const exerciseMap = new Map(exercises.map(exercise => [exercise.id, exercise]));
+    const exerciseMap = createExerciseMap(exercises);
     const app = await launchWithStaleCache(Date.now() - DAY_MS, {
       records: ({today}) =>
         getEnrollmentChanges(program, [0, 1, 2, 3, 4, 5, 6], {
