@@ -15,6 +15,11 @@ config.resolver.blockList = [config.resolver.blockList]
   .flat()
   .concat(OUTPUT_DIRECTORIES.map(createDirectoryPattern));
 
+// Evaluates a module on first use instead of at launch, as React Native's own Metro config does.
+config.transformer.getTransformOptions = async () => ({
+  transform: {experimentalImportSupport: true, inlineRequires: true},
+});
+
 // The settings are inlined into index.js, so a cached transform is valid only for the same values.
 config.cacheVersion = FIREBASE_SETTING_NAMES.map(name => process.env[name]).join();
 
