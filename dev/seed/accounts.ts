@@ -11,6 +11,7 @@ import {
   type DocumentData,
   type Firestore,
 } from 'firebase/firestore/lite';
+import {MS_PER_DAY} from '../../src/domain/dates';
 import type {RecordChanges} from '../../src/models/collections';
 import type {Entitlement} from '../../src/models/entitlement';
 import {EMULATOR_SETTINGS, getServicePorts, LOOPBACK_HOST} from '../emulators';
@@ -18,7 +19,7 @@ import {createUniqueEmail, TEST_PASSWORD} from '../testLogins';
 
 const OWNER_APP_NAME = 'emulator-owner';
 const BATCH_SIZE = 500;
-const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * MS_PER_DAY;
 
 export interface Account {
   uid: string;

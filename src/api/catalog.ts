@@ -1,5 +1,6 @@
 import {collection, doc, getCount, getDoc, getDocs, type Firestore} from 'firebase/firestore/lite';
 import type {z} from 'zod/v3';
+import {MS_PER_DAY} from '../domain/dates';
 import {badgeSchema, type Badge} from '../models/badge';
 import {exerciseSchema, type Exercise} from '../models/exercise';
 import {
@@ -14,7 +15,7 @@ import {parseDocuments} from './parseDocuments';
 import {withTimeout} from './withTimeout';
 
 /** The longest time for which an edit to an existing document can go unnoticed. */
-export const MAX_CATALOG_AGE_MS = 7 * 24 * 60 * 60 * 1000;
+export const MAX_CATALOG_AGE_MS = 7 * MS_PER_DAY;
 
 export interface CatalogItems {
   exercises: Exercise;

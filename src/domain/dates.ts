@@ -1,6 +1,7 @@
 // Calendar dates are `YYYY-MM-DD` strings. Their arithmetic runs in UTC, which has no clock changes.
 
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
+export const MS_PER_HOUR = 60 * 60 * 1000;
+export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
 /** Weekday numbers in display order, Monday first. */
 export const WEEKDAY_ORDER = [1, 2, 3, 4, 5, 6, 0] as const;

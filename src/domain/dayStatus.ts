@@ -1,5 +1,5 @@
 import type {DailyTask} from '../models/dailyTask';
-import {formatLocalDate} from './dates';
+import {formatLocalDate, MS_PER_HOUR} from './dates';
 import {
   getPlanEntries,
   type DayPlan,
@@ -15,7 +15,7 @@ import {getCountedSets} from './sets';
 import {getStoredTasks} from './taskQueries';
 
 /** A longer time without a set ends a workout. */
-export const MAX_IDLE_MS = 3 * 60 * 60 * 1000;
+export const MAX_IDLE_MS = 3 * MS_PER_HOUR;
 
 export interface DayTotals {
   taskCount: number;

@@ -1,3 +1,4 @@
+import {MS_PER_HOUR} from './dates';
 import {
   getRefreshDelayMs,
   isEntitlementActive,
@@ -6,7 +7,6 @@ import {
 } from './entitlement';
 
 const NOW_MS = Date.UTC(2027, 2, 1);
-const HOUR_MS = 60 * 60 * 1000;
 
 test.each([
   [{pro: true, expiresAt: NOW_MS + 1}, true],
@@ -28,7 +28,7 @@ test.each([
 
 test.each([
   ['at expiry', {pro: true, expiresAt: NOW_MS + 5000}, 5000],
-  ['hourly before expiry', {pro: true, expiresAt: NOW_MS + 1000 * HOUR_MS}, HOUR_MS],
+  ['hourly before expiry', {pro: true, expiresAt: NOW_MS + 1000 * MS_PER_HOUR}, MS_PER_HOUR],
   ['every minute while a renewal is unconfirmed', {pro: true, expiresAt: NOW_MS}, 60_000],
 ])('refreshes %s', (_name, entitlement, expectedMs) => {
   expect(getRefreshDelayMs(entitlement, NOW_MS)).toBe(expectedMs);

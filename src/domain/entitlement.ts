@@ -1,8 +1,9 @@
 import type {Entitlement} from '../models/entitlement';
+import {MS_PER_DAY, MS_PER_HOUR} from './dates';
 
-export const VERIFICATION_INTERVAL_MS = 24 * 60 * 60 * 1000;
+export const VERIFICATION_INTERVAL_MS = MS_PER_DAY;
 const MIN_REFRESH_DELAY_MS = 60 * 1000;
-const MAX_REFRESH_DELAY_MS = 60 * 60 * 1000;
+const MAX_REFRESH_DELAY_MS = MS_PER_HOUR;
 
 /** Returns whether `entitlement` grants PRO at `nowMs`, however long ago it was verified. */
 export function isEntitlementActive(entitlement: Entitlement, nowMs: number): boolean {

@@ -1,12 +1,13 @@
 import {isNewerCopy} from '../db/mergeOrder';
 import type {SyncAccess} from '../db/syncAccess';
+import {MS_PER_DAY} from '../domain/dates';
 import type {Clock} from '../lib/clock';
 import type {CollectionEntry} from '../models/collections';
 import {assertAccountExists, RemoteError, type RemoteStore} from './remoteStore';
 
 const BATCH_SIZE = 100;
 /** The rules refuse an `updatedAt` that is further than this ahead of the server time. */
-export const MAX_CLOCK_LEAD_MS = 24 * 60 * 60 * 1000;
+export const MAX_CLOCK_LEAD_MS = MS_PER_DAY;
 
 /** Why records remain queued after a push that reached the server. */
 export type Refusal = 'refused' | 'clockAhead';

@@ -9,12 +9,13 @@ import {
 } from '../../test/support/records';
 import {SyncDevice} from '../../test/support/SyncDevice';
 import {getUserKey} from '../db/storageKeys';
+import {MS_PER_DAY} from '../domain/dates';
 import {completeTaskAsPlanned, skipTask} from '../domain/taskUpdates';
 import {getWorkoutDeletion} from '../domain/workoutRecords';
 import {COMMIT_LAG_MS} from './pullChanges';
 import type {RemoteStore} from './remoteStore';
 
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+const WEEK_MS = 7 * MS_PER_DAY;
 const OLD_DATE = '2024-03-05';
 const CURRENT_WEEK_KEY = getUserKey('user', 'records/dailyTasks/2027-01-04');
 

@@ -3,13 +3,13 @@ import {parsePartition} from '../db/partitionFormat';
 import {FakeSyncServer, type NetworkFault} from '../../test/fakes/fakeSyncServer';
 import {createDoneTask, createTask, createWorkoutTask, TEST_DATE} from '../../test/support/records';
 import {SyncDevice} from '../../test/support/SyncDevice';
+import {MS_PER_HOUR} from '../domain/dates';
 import type {RecordChanges} from '../models/collections';
 import type {DailyTask} from '../models/dailyTask';
 
 const SCHEDULE_COUNT = 1000;
 const TEST_TIMEOUT_MS = 600_000;
 const MAX_COMMIT_LAG_MS = 60_000;
-const HOUR_MS = 60 * 60 * 1000;
 const TASK_DATES: Record<string, string> = {
   today: TEST_DATE,
   alsoToday: TEST_DATE,
@@ -155,7 +155,7 @@ class Simulation {
     } else if (action.type === 'refuse') {
       this.server.isRefused = record => record.id === action.id;
     } else if (action.type === 'skewClock') {
-      device.clockOffsetMs = action.hours * HOUR_MS;
+      device.clockOffsetMs = action.hours * MS_PER_HOUR;
     } else {
       node.remainingWriteCount = action.writeCount;
     }
@@ -197,7 +197,8 @@ async function expectConvergence({server, nodes}: Simulation) {
 
 /** Returns the acknowledged edits that the server's final copy neither is nor rightly replaces. */
 function findLostEdits({server, edits}: Simulation) {
-  const isRestamped = (edit: StoredEdit) => edit.record.updatedAt > edit.trueTimeMs + 24 * HOUR_MS;
+  const isRestamped = (edit: StoredEdit) =>
+    edit.record.updatedAt > edit.trueTimeMs + 24 * MS_PER_HOUR;
   const editsInOrder = [...edits.values()];
   return editsInOrder.filter((edit, editIndex) => {
     const {id, startedAt, updatedAt} = edit.record;

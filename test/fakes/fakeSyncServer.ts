@@ -1,8 +1,8 @@
+import {MS_PER_DAY} from '../../src/domain/dates';
 import type {AnyRecord, CollectionEntry, CollectionName} from '../../src/models/collections';
 import {RemoteError, type RemoteState, type RemoteStore} from '../../src/sync/remoteStore';
 
 const PAGE_SIZE = 3;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface ServerRow extends CollectionEntry {
   syncedAtMs: number;
@@ -104,7 +104,7 @@ export class FakeSyncServer {
     if (
       this.hasDeletionMarker ||
       this.isRefused(record) ||
-      record.updatedAt > this.nowMs + DAY_MS
+      record.updatedAt > this.nowMs + MS_PER_DAY
     ) {
       return false;
     }

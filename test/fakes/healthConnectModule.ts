@@ -1,7 +1,9 @@
+import {MS_PER_DAY} from '../../src/domain/dates';
+
 // A double of the native module behind react-native-health-connect 4.1.3 that follows its Kotlin source.
 
 const PAGE_SIZE = 1000;
-const DEFAULT_HISTORY_MS = 30 * 24 * 60 * 60 * 1000;
+const DEFAULT_HISTORY_MS = 30 * MS_PER_DAY;
 
 type RecordType = 'Weight' | 'Height';
 type Permission = {accessType: string; recordType: string};

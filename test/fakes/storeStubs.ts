@@ -6,11 +6,11 @@ import {jwtVerify, UnsecuredJWT} from 'jose';
 import {createAppStoreVerifier} from '../../functions/src/billing/appStoreVerifier';
 import {createPlayStoreVerifier} from '../../functions/src/billing/playStoreVerifier';
 import type {StoreVerifier} from '../../functions/src/billing/storeVerifier';
+import {MS_PER_DAY} from '../../src/domain/dates';
 
 const APP_ID = 'app.tickset';
 
-export const DAY_MS = 24 * 60 * 60 * 1000;
-export const GRACE_PERIOD_MS = 6 * DAY_MS;
+export const GRACE_PERIOD_MS = 6 * MS_PER_DAY;
 
 /** A subscription in terms that both stubs translate into their store's wire format. */
 export interface StubSubscription {

@@ -6,6 +6,7 @@ import {getCoachStatus} from '../../functions/src/coach/coachStatus';
 import {createCoachEngine} from '../../functions/src/coach/createCoachEngine';
 import {generateProgram} from '../../functions/src/coach/generateProgram';
 import {createRuleBasedEngine} from '../../functions/src/coach/rules/ruleBasedEngine';
+import {MS_PER_HOUR} from '../../src/domain/dates';
 import {coachRequestSchema, DAILY_MESSAGE_LIMIT} from '../../src/models/coach';
 import {createJsonResponse, createPlanOutput, startModelStub} from '../fakes/modelStub';
 import {CATALOG, createTestContext, DUMBBELL_OPTIONS} from '../support/coachContext';
@@ -14,7 +15,6 @@ import {CATALOG, createTestContext, DUMBBELL_OPTIONS} from '../support/coachCont
 jest.mock('firebase-functions/v2', () => ({logger: {warn: jest.fn()}}));
 
 const START_MS = Date.UTC(2027, 0, 7, 23);
-const HOUR_MS = 60 * 60 * 1000;
 const UNAVAILABLE = {details: {reason: 'coach_unavailable'}};
 const VALID_PLAN = JSON.stringify(createPlanOutput());
 
@@ -77,7 +77,7 @@ beforeEach(async () => {
   uid = randomUUID();
   nowMs = START_MS;
   engine = createRuleBasedEngine();
-  const expiresAt = Timestamp.fromMillis(START_MS + 1000 * HOUR_MS);
+  const expiresAt = Timestamp.fromMillis(START_MS + 1000 * MS_PER_HOUR);
   await firestore.doc(`entitlements/${uid}`).set({pro: true, plan: 'annual', expiresAt});
 });
 
@@ -104,7 +104,7 @@ describe('generateProgram', () => {
   test('resets the quota at midnight UTC', async () => {
     expect((await requestProgram()).status.remainingGenerationCount).toBe(4);
 
-    nowMs += HOUR_MS;
+    nowMs += MS_PER_HOUR;
 
     expect((await getCoachStatus(dependencies, uid)).remainingGenerationCount).toBe(5);
   });

@@ -7,9 +7,9 @@ import {readEntitlement} from '../../functions/src/billing/entitlementDocument';
 import {requirePro} from '../../functions/src/billing/requirePro';
 import type {BillingDependencies} from '../../functions/src/billing/storeVerifier';
 import {verifyPurchase} from '../../functions/src/billing/verifyPurchase';
+import {MS_PER_DAY} from '../../src/domain/dates';
 import type {StoreId} from '../../src/models/entitlement';
 import {
-  DAY_MS,
   GRACE_PERIOD_MS,
   startAppStoreStub,
   startPlayStoreStub,
@@ -21,7 +21,7 @@ import {
 jest.mock('firebase-functions/v2', () => ({logger: {error: jest.fn()}}));
 
 const START_MS = Date.UTC(2027, 2, 1);
-const PERIOD_END_MS = START_MS + 30 * DAY_MS;
+const PERIOD_END_MS = START_MS + 30 * MS_PER_DAY;
 const PRO_REQUIRED = {details: {reason: 'pro_required'}};
 
 const app = initializeApp({projectId: process.env.GCLOUD_PROJECT}, 'verifyPurchase');
@@ -102,7 +102,7 @@ describe.each([
   });
 
   test('keeps PRO until the end of a grace period', async () => {
-    const periodEndMs = START_MS - DAY_MS;
+    const periodEndMs = START_MS - MS_PER_DAY;
     setSubscription({state: 'grace', periodEndMs});
 
     const {entitlement} = await submitPurchase();
@@ -115,7 +115,7 @@ describe.each([
   });
 
   test.each<[string, Partial<StubSubscription>, string]>([
-    ['an expired subscription', {state: 'expired', periodEndMs: START_MS - DAY_MS}, 'inactive'],
+    ['an expired subscription', {state: 'expired', periodEndMs: START_MS - MS_PER_DAY}, 'inactive'],
     ['a refunded subscription', {state: 'refunded'}, 'inactive'],
     ['a subscription on hold', {state: 'on_hold'}, 'inactive'],
     ['a pending purchase', {state: 'pending'}, store === 'play_store' ? 'pending' : 'unknown'],
@@ -204,18 +204,18 @@ describe.each([
   test('picks up a renewal without a purchase in the request', async () => {
     await subscribeUser();
     nowMs = PERIOD_END_MS;
-    setSubscription({periodEndMs: PERIOD_END_MS + 30 * DAY_MS});
+    setSubscription({periodEndMs: PERIOD_END_MS + 30 * MS_PER_DAY});
 
     const {entitlement} = await verifyPurchase(dependencies, uid, {});
 
-    expect(entitlement).toMatchObject({pro: true, expiresAt: PERIOD_END_MS + 30 * DAY_MS});
+    expect(entitlement).toMatchObject({pro: true, expiresAt: PERIOD_END_MS + 30 * MS_PER_DAY});
   });
 
   test('requirePro picks up a refund 24 hours after the last verification', async () => {
     await subscribeUser();
     setSubscription({state: 'refunded'});
 
-    nowMs += DAY_MS - 1;
+    nowMs += MS_PER_DAY - 1;
     await expect(requirePro(dependencies, uid)).resolves.toBeUndefined();
     nowMs += 1;
     await expect(requirePro(dependencies, uid)).rejects.toMatchObject(PRO_REQUIRED);

@@ -10,6 +10,7 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
+import {MS_PER_DAY} from '../../src/domain/dates';
 import {COLLECTION_NAMES} from '../../src/models/collections';
 import {isAllowed, setUpRules, type Caller} from './rulesEnvironment';
 
@@ -77,7 +78,6 @@ describe.each(READ_ACCESS)('%s', (pathPattern, expectedGetters, expectedListers)
 });
 
 describe.each(['programPlans', 'articles'])('PRO documents in %s', name => {
-  const DAY_MS = 24 * 60 * 60 * 1000;
   const seedEntitlement = (pro: boolean, remainingMs: number) =>
     rules.seedDocument(`entitlements/${rules.uid}`, {
       pro,
@@ -89,7 +89,7 @@ describe.each(['programPlans', 'articles'])('PRO documents in %s', name => {
   beforeEach(() => rules.seedDocument(`${name}/paid`, {isPro: true}));
 
   test('are read only with an entitlement', async () => {
-    await seedEntitlement(true, DAY_MS);
+    await seedEntitlement(true, MS_PER_DAY);
 
     expect(await listReaders()).toEqual(OWNER);
     expect(
@@ -98,13 +98,13 @@ describe.each(['programPlans', 'articles'])('PRO documents in %s', name => {
   });
 
   test('are closed after the entitlement expires', async () => {
-    await seedEntitlement(true, -DAY_MS);
+    await seedEntitlement(true, -MS_PER_DAY);
 
     expect(await listReaders()).toEqual([]);
   });
 
   test('are closed after the entitlement is revoked', async () => {
-    await seedEntitlement(false, DAY_MS);
+    await seedEntitlement(false, MS_PER_DAY);
 
     expect(await listReaders()).toEqual([]);
   });

@@ -1,10 +1,10 @@
 import {doc, increment, serverTimestamp, setDoc, Timestamp} from 'firebase/firestore';
+import {MS_PER_HOUR} from '../../src/domain/dates';
 import {COLLECTION_NAMES, type CollectionName} from '../../src/models/collections';
 import {sampleRecords} from '../support/recordArbitraries';
 import {createProfile, createTask, createWorkout, createWorkoutTask} from '../support/records';
 import {isAllowed, setUpRules} from './rulesEnvironment';
 
-const HOUR_MS = 60 * 60 * 1000;
 const rules = setUpRules();
 
 function createLargestRecord(collection: CollectionName) {
@@ -120,7 +120,7 @@ describe('the merge order', () => {
     [23, true],
     [25, false],
   ])('decides a stamp %i hours ahead', async (hourCount, isAccepted) => {
-    const task = createTask({updatedAt: Date.now() + hourCount * HOUR_MS});
+    const task = createTask({updatedAt: Date.now() + hourCount * MS_PER_HOUR});
 
     expect(await rules.writeRecord('dailyTasks', task)).toBe(isAccepted);
   });

@@ -2,6 +2,7 @@ import {doc, serverTimestamp, setDoc} from 'firebase/firestore/lite';
 import {createAccount, getOwnerFirestore, type Account} from '../../dev/seed/accounts';
 import {createSampleHistory} from '../../dev/seed/sampleHistory';
 import {getUserKey} from '../../src/db/storageKeys';
+import {MS_PER_DAY} from '../../src/domain/dates';
 import {completeTaskAsPlanned, skipTask} from '../../src/domain/taskUpdates';
 import {createFirestoreRemote} from '../../src/sync/firestoreRemote';
 import {addCleanup} from '../support/cleanup';
@@ -87,7 +88,7 @@ test("adopts logged sets when the rules refuse a stale device's skip", async () 
 
 test('recovers from a clock set a week ahead', async () => {
   const device = await openDevice();
-  device.clockOffsetMs = 7 * 24 * 60 * 60 * 1000;
+  device.clockOffsetMs = 7 * MS_PER_DAY;
   await device.write({dailyTasks: [createTask()]});
   await device.sync();
   expect(device.status.state).toBe('clockAhead');

@@ -1,11 +1,11 @@
 import {createHealthStoreStandIn} from '../../../dev/standIns/healthStore';
 import {createMemoryStorage} from '../../../dev/standIns/storage';
+import {MS_PER_DAY} from '../../domain/dates';
 import {createHealthRepository} from './healthRepository';
 import {importHealthSamples} from './importHealthSamples';
 import {readConnectionState} from './readConnectionState';
 
 const NOW = new Date(2027, 0, 7, 12).getTime();
-const MS_PER_DAY = 86_400_000;
 
 async function createDependencies(permission = 'grant') {
   const storage = createMemoryStorage();

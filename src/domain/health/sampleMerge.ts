@@ -1,10 +1,10 @@
 import type {HealthReading, HealthSample, StoreKind} from '../../models/healthSample';
-import {formatLocalDate} from '../dates';
+import {formatLocalDate, MS_PER_DAY} from '../dates';
 import {isPlausibleValue} from './limits';
 import {getDailySamples} from './samples';
 
 /** Both health stores return at least this much history to an app that has read access. */
-export const GUARANTEED_HISTORY_MS = 30 * 24 * 60 * 60 * 1000;
+export const GUARANTEED_HISTORY_MS = 30 * MS_PER_DAY;
 
 interface MergeInput {
   kind: StoreKind;

@@ -1,4 +1,4 @@
-const MS_PER_DAY = 24 * 60 * 60 * 1000;
+import {MS_PER_DAY} from '../dates';
 
 /**
  * Returns a function that converts a `YYYY-MM-DD` date and an `HH:mm` time in `timeZone` to epoch

@@ -1,4 +1,5 @@
 import {createDoneTask, createExercise, createTask} from '../../../test/support/records';
+import {MS_PER_HOUR} from '../dates';
 import {getCarryOverDeadline} from '../dayStatus';
 import {completeTaskAsPlanned} from '../taskUpdates';
 import {listLoggedWorkouts} from './loggedWorkouts';
@@ -26,7 +27,7 @@ test('keeps a workout that crosses midnight as one workout of 11 minutes on its 
 
 test('carries an unfinished workout over until three hours after its last set', () => {
   expect(getDeadline([completeAt(BEFORE_MIDNIGHT), completeAt(AFTER_MIDNIGHT), createTask()])).toBe(
-    AFTER_MIDNIGHT + 3 * 3_600_000,
+    AFTER_MIDNIGHT + 3 * MS_PER_HOUR,
   );
 });
 
@@ -44,7 +45,7 @@ test('leaves warm-up sets and assistance out of the volume', () => {
 });
 
 test('leaves the time until a task was ticked on the next morning out of the duration', () => {
-  const tasks = [BEFORE_MIDNIGHT, AFTER_MIDNIGHT, AFTER_MIDNIGHT + 8 * 3_600_000].map(completeAt);
+  const tasks = [BEFORE_MIDNIGHT, AFTER_MIDNIGHT, AFTER_MIDNIGHT + 8 * MS_PER_HOUR].map(completeAt);
 
   expect(getWorkoutTotals(tasks, new Map()).durationMs).toBe(11 * 60_000);
 });

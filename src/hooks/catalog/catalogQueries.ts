@@ -7,12 +7,13 @@ import {
   type CatalogItems,
   type CatalogName,
 } from '../../api/catalog';
+import {MS_PER_DAY} from '../../domain/dates';
 import {PERSISTED_QUERY_OPTIONS} from '../../lib/react-query/queryClient';
 import type {AppServices} from '../../lib/services';
 import type {ProgramPlan} from '../../models/program';
 import {catalogKeys} from './catalogKeys';
 
-const CATALOG_CHECK_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const CATALOG_CHECK_INTERVAL_MS = MS_PER_DAY;
 
 export function getCatalogQuery<N extends CatalogName>(
   {firebase, clock}: AppServices,

@@ -1,12 +1,13 @@
 import {useEffect} from 'react';
 import {fetchArticles} from '../../api/articles';
 import {useServices} from '../../contexts/ServicesContext';
+import {MS_PER_HOUR} from '../../domain/dates';
 import {PERSISTED_QUERY_OPTIONS} from '../../lib/react-query/queryClient';
 import type {Article} from '../../models/article';
 import {useCatalogQuery, type CatalogState} from '../catalog/useCatalogQuery';
 import {useEntitlement} from '../entitlement/useEntitlement';
 
-const STALE_TIME_MS = 6 * 60 * 60 * 1000;
+const STALE_TIME_MS = 6 * MS_PER_HOUR;
 
 export const articleKeys = {all: ['articles'] as const};
 

@@ -1,9 +1,9 @@
 import {Linking} from 'react-native';
 import {createHealthConnectModule} from '../../../test/fakes/healthConnectModule';
+import {MS_PER_DAY} from '../../domain/dates';
 import {createHealthConnectStore} from './healthConnectStore';
 
 const NOW = Date.parse('2027-01-10T12:00:00Z');
-const MS_PER_DAY = 86_400_000;
 
 // The package throws on iOS, so its exports are routed to the double on both presets.
 const mockModule = {};

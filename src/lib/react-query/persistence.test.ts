@@ -3,6 +3,7 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import {createMemoryStorage} from '../../../dev/standIns/storage';
+import {MS_PER_DAY} from '../../domain/dates';
 import {createPersistOptions} from './persistence';
 import {createQueryClient, PERSISTED_QUERY_OPTIONS} from './queryClient';
 
@@ -44,7 +45,7 @@ test('restores a persisted query a year later', async () => {
   const cache = await createCache();
   await cache.saveCache();
 
-  jest.setSystemTime(Date.now() + 365 * 24 * 60 * 60 * 1000);
+  jest.setSystemTime(Date.now() + 365 * MS_PER_DAY);
 
   expect((await cache.restoreClient()).getQueryData(['catalog'])).toBe('exercises');
 });

@@ -13,6 +13,7 @@ import {createTask} from '../../../test/support/records';
 import {renderApp, renderOfflineApp, renderSignedInApp} from '../../../test/support/renderApp';
 import {TestDevice} from '../../../test/support/TestDevice';
 import {createHealthRepository} from '../../db/health/healthRepository';
+import {MS_PER_DAY} from '../../domain/dates';
 
 function createTaskSeed(names: string[]) {
   return {
@@ -45,7 +46,7 @@ describe('the sync status', () => {
   test('names a wrong clock in one toast, however often the push is retried', async () => {
     const app = await renderSignedInApp(createTaskSeed(['A']));
     const showToast = jest.spyOn(Toast, 'show');
-    jest.spyOn(app.device.clock, 'getNow').mockReturnValue(Date.now() + 7 * 24 * 60 * 60 * 1000);
+    jest.spyOn(app.device.clock, 'getNow').mockReturnValue(Date.now() + 7 * MS_PER_DAY);
     await completeTask('A');
     await screen.findByText("Check your phone's date");
     await app.navigate('Account');

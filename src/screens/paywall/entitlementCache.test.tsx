@@ -9,11 +9,10 @@ import {storeQueryData} from '../../../test/support/queryCache';
 import {createTrainingData} from '../../../test/support/records';
 import {renderApp} from '../../../test/support/renderApp';
 import {TestDevice} from '../../../test/support/TestDevice';
+import {MS_PER_DAY} from '../../domain/dates';
 import {getEnrollmentChanges} from '../../domain/enrollmentRecords';
 import {entitlementKeys} from '../../hooks/entitlement/entitlementQueries';
 import {createExerciseMap} from '../../models/exercise';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 async function launchApp(device: TestDevice, routeName: 'Subscription' | 'Learn') {
   const app = renderApp(device);
@@ -30,20 +29,20 @@ describe('offline with a cache older than 24 hours', () => {
       pro: true,
       plan: 'monthly',
       expiresAt,
-      verifiedAt: Date.now() - 3 * DAY_MS,
+      verifiedAt: Date.now() - 3 * MS_PER_DAY,
     };
     await storeQueryData(device, uid, entitlementKeys.current, entitlement);
     return launchApp(device, 'Subscription');
   }
 
   test('keeps PRO before expiresAt', async () => {
-    await launchWithStaleCache(Date.now() + DAY_MS);
+    await launchWithStaleCache(Date.now() + MS_PER_DAY);
 
     expect(await screen.findByText('Active')).toBeOnTheScreen();
   });
 
   test('ends PRO when expiresAt passes while the app is open', async () => {
-    const expiresAt = Date.now() + DAY_MS;
+    const expiresAt = Date.now() + MS_PER_DAY;
     const app = await launchWithStaleCache(expiresAt);
     await screen.findByText('Active');
 
@@ -56,7 +55,7 @@ describe('offline with a cache older than 24 hours', () => {
   test('keeps an enrolled PRO program on Today after expiresAt', async () => {
     const program = programs.find(({isPro}) => isPro);
     const exerciseMap = createExerciseMap(exercises);
-    const app = await launchWithStaleCache(Date.now() - DAY_MS, {
+    const app = await launchWithStaleCache(Date.now() - MS_PER_DAY, {
       records: ({today}) =>
         getEnrollmentChanges(program, [0, 1, 2, 3, 4, 5, 6], {
           data: createTrainingData(),

@@ -11,14 +11,13 @@ import {TestDevice} from '../../../test/support/TestDevice';
 import {requestAccountDeletion} from '../../api/auth';
 import {saveLastUser} from '../../db/lastUser';
 import {getUserKey, getUserKeyPrefix} from '../../db/storageKeys';
+import {MS_PER_HOUR} from '../../domain/dates';
 import {createObservable} from '../../lib/observable';
 import {
   createSessionController,
   type SessionController,
   type SessionState,
 } from './sessionController';
-
-const HOUR_MS = 60 * 60 * 1000;
 
 let device: TestDevice;
 
@@ -127,7 +126,7 @@ describe('wiping', () => {
     await device.reminders.schedule({
       id: 'a',
       kind: 'reminder',
-      timestampMs: Date.now() + HOUR_MS,
+      timestampMs: Date.now() + MS_PER_HOUR,
       title: '',
       body: '',
       channelName: '',
@@ -179,7 +178,7 @@ describe('an account deleted on another device', () => {
     device.connectivity.setOnline(false);
     await deleteOnOtherDevice(account);
     const getNow = Date.now;
-    jest.spyOn(Date, 'now').mockImplementation(() => getNow() + 2 * HOUR_MS);
+    jest.spyOn(Date, 'now').mockImplementation(() => getNow() + 2 * MS_PER_HOUR);
 
     device.connectivity.setOnline(true);
     await waitForState(controller, {status: 'signedOut', endReason: 'accountDeleted'});
