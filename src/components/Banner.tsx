@@ -38,7 +38,7 @@ export function Banner({message, title, tone = 'accent', icon, action}: BannerPr
             {...action}
             size="small"
             variant={tone === 'surface' ? 'tinted' : 'surface'}
-            className="-mb-1 max-w-full"
+            className="-mb-1"
           />
         )}
       </View>

@@ -53,7 +53,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      className={`min-h-11 min-w-11 justify-center active:opacity-70 ${className}`}>
+      className={`min-h-11 min-w-11 max-w-full justify-center active:opacity-70 ${className}`}>
       <View
         className={`flex-row items-center justify-center gap-1.5 ${SIZE_CLASSES[size]} ${backgroundClass} ${isDisabled ? 'opacity-40' : ''}`}>
         {isLoading && <ActivityIndicator size="small" color={colors[color]} />}

@@ -47,7 +47,12 @@ export function TodayScreen(): ReactElement {
         </>
       }>
       <SyncBanner />
-      <DaySummaryCard plan={plan} context={context} onSelectDate={selectDate} />
+      <DaySummaryCard
+        isLoaded={status === 'ready'}
+        plan={plan}
+        context={context}
+        onSelectDate={selectDate}
+      />
       {isToday && <RecoveryHint />}
       {isToday && <CarriedOverGroups today={today} />}
       {status === 'loading' && (

@@ -6,3 +6,7 @@ for (const [name, value] of Object.entries(global.nodeNetworkGlobals)) {
 
 // A first render loads a screen's modules, and a first callable starts a worker process.
 configure({asyncUtilTimeout: 30_000});
+
+// React Native's mock reports a font scale of 2, which selects the layouts for large text.
+const {Dimensions} = require('react-native');
+Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1}});

@@ -22,6 +22,8 @@ const MAX_CIRCLE_SIZE = 290;
 const MIN_CIRCLE_SIZE = 140;
 /** The height of everything on the welcome screen except the circle. */
 const SURROUNDING_HEIGHT = 440;
+/** The sample task is part of the picture, so its text does not grow. */
+const PICTURE_TEXT = {maxFontSizeMultiplier: 1};
 
 export function WelcomePage({name, isActive}: {name: PageName; isActive: boolean}): ReactElement {
   const {t} = useTranslation('onboarding');
@@ -51,13 +53,24 @@ export function WelcomePage({name, isActive}: {name: PageName; isActive: boolean
           className="-mt-[10%] w-11/12 max-w-[300px] flex-row items-center gap-2 rounded-card bg-surface px-3.5 py-2.5"
           style={styles.taskCard}>
           <View className="flex-1">
-            <Text variant="rowTitle">{t(`welcome.${name}.exercise`)}</Text>
-            <Text variant="secondary">{t(`welcome.${name}.target`)}</Text>
+            <Text variant="rowTitle" {...PICTURE_TEXT}>
+              {t(`welcome.${name}.exercise`)}
+            </Text>
+            <Text variant="secondary" {...PICTURE_TEXT}>
+              {t(`welcome.${name}.target`)}
+            </Text>
           </View>
           {name === 'targets' && (
-            <Tag tone="success" icon={TrendingUp} label={t('welcome.targets.tag')} />
+            <Tag
+              {...PICTURE_TEXT}
+              tone="success"
+              icon={TrendingUp}
+              label={t('welcome.targets.tag')}
+            />
           )}
-          {name === 'streak' && <Tag tone="warning" icon={Flame} label={t('welcome.streak.tag')} />}
+          {name === 'streak' && (
+            <Tag {...PICTURE_TEXT} tone="warning" icon={Flame} label={t('welcome.streak.tag')} />
+          )}
           <CheckMark isChecked={isActive} />
         </View>
       </View>

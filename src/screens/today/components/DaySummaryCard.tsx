@@ -12,11 +12,31 @@ import {WeekStrip} from './WeekStrip';
 
 interface DaySummaryCardProps {
   plan: DayPlan;
+  /** Until then `plan` is empty, and its totals would be wrong. */
+  isLoaded: boolean;
   context: PlanContext;
   onSelectDate(date: string): void;
 }
 
-export function DaySummaryCard({plan, context, onSelectDate}: DaySummaryCardProps): ReactElement {
+export function DaySummaryCard({
+  plan,
+  isLoaded,
+  context,
+  onSelectDate,
+}: DaySummaryCardProps): ReactElement {
+  return (
+    <Card className="gap-2 pb-1.5">
+      {isLoaded ? (
+        <DayProgress plan={plan} context={context} />
+      ) : (
+        <View className="h-[68px] rounded-row bg-surface-inset" />
+      )}
+      <WeekStrip selectedDate={plan.date} context={context} onSelect={onSelectDate} />
+    </Card>
+  );
+}
+
+function DayProgress({plan, context}: Pick<DaySummaryCardProps, 'plan' | 'context'>): ReactElement {
   const {t} = useTranslation('today');
   const totals = getDayTotals(plan);
   const {doneCount, taskCount} = totals;
@@ -24,28 +44,25 @@ export function DaySummaryCard({plan, context, onSelectDate}: DaySummaryCardProp
   const name = plan.date === context.today ? context.data.profile?.displayName : undefined;
 
   return (
-    <Card className="gap-2 pb-1.5">
-      <View className="flex-row items-center gap-2.5">
-        <View className="flex-1 gap-0.5">
-          <Text variant="headline">
-            {headline}
-            {name !== undefined && (
-              <>
-                , <AccentText>{name}</AccentText>
-              </>
-            )}
-          </Text>
-          <Text variant="secondary">{details}</Text>
-        </View>
-        <ProgressRing
-          progress={taskCount === 0 ? 0 : doneCount / taskCount}
-          accessibilityLabel={t('summary.ringLabel', {doneCount, taskCount})}>
-          <Text
-            variant={taskCount > 9 ? 'label' : 'rowTitle'}
-            maxFontSizeMultiplier={1.2}>{`${doneCount}/${taskCount}`}</Text>
-        </ProgressRing>
+    <View className="flex-row items-center gap-2.5">
+      <View className="flex-1 gap-0.5">
+        <Text variant="headline">
+          {headline}
+          {name !== undefined && (
+            <>
+              , <AccentText>{name}</AccentText>
+            </>
+          )}
+        </Text>
+        <Text variant="secondary">{details}</Text>
       </View>
-      <WeekStrip selectedDate={plan.date} context={context} onSelect={onSelectDate} />
-    </Card>
+      <ProgressRing
+        progress={taskCount === 0 ? 0 : doneCount / taskCount}
+        accessibilityLabel={t('summary.ringLabel', {doneCount, taskCount})}>
+        <Text
+          variant={taskCount > 9 ? 'label' : 'rowTitle'}
+          maxFontSizeMultiplier={1.2}>{`${doneCount}/${taskCount}`}</Text>
+      </ProgressRing>
+    </View>
   );
 }
