@@ -2,8 +2,7 @@
 import {readdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {dependencies} from '../package.json';
-
-const ROOT_DIRECTORY = path.join(__dirname, '..');
+import {ROOT_DIRECTORY} from './lib/paths';
 
 /** Most notices repeat the same paragraphs, so the file stores each one once. */
 const paragraphs: string[] = [];

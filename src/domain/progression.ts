@@ -1,3 +1,4 @@
+import {MAX_EFFORT} from '../models/dailyTask';
 import type {UnitSystem} from '../models/profile';
 import type {SetLog, Target} from '../models/target';
 import {getCountedSets} from './sets';
@@ -5,7 +6,8 @@ import {applyStep} from './targetStep';
 
 const WEIGHT_TOLERANCE_KG = 0.01;
 export const MAX_EASY_EFFORT = 3;
-export const MAX_EFFORT = 5;
+/** The fraction of its weight at which a stalled lift restarts. */
+export const RESET_LOAD_RATIO = 0.9;
 
 export interface CompletedTask {
   target: Target;

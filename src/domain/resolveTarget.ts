@@ -1,9 +1,10 @@
+import {MAX_EFFORT} from '../models/dailyTask';
 import type {Exercise} from '../models/exercise';
 import type {UnitSystem} from '../models/profile';
 import {MAX_WEIGHT_KG, type Target} from '../models/target';
 import type {HistorySummary, TaskResult} from './historySummary';
 import {getProgressionKey, type Prescription} from './prescription';
-import {getNextTarget, isSameTarget, MAX_EFFORT, type AdjustmentReason} from './progression';
+import {getNextTarget, isSameTarget, type AdjustmentReason} from './progression';
 import {estimateOneRepMax, getCountedSets} from './sets';
 import {applyStep, floorToWeightStep} from './targetStep';
 

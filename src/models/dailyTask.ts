@@ -4,6 +4,7 @@ import {MAX_SETS, setLogSchema, targetSchema} from './target';
 
 export const MAX_NOTE_LENGTH = 2000;
 export const EFFORT_LEVELS = [1, 2, 3, 4, 5] as const;
+export const MAX_EFFORT = 5;
 
 export const dailyTaskSchema = syncedRecordSchema.extend({
   /** Immutable: it selects the storage partition. */
@@ -23,7 +24,7 @@ export const dailyTaskSchema = syncedRecordSchema.extend({
   actualReps: z.number().int().nonnegative().optional(),
   actualSeconds: z.number().nonnegative().optional(),
   actualWeightKg: z.number().nonnegative().optional(),
-  effort: z.number().int().min(1).max(5).optional(),
+  effort: z.number().int().min(1).max(MAX_EFFORT).optional(),
   note: z.string().max(MAX_NOTE_LENGTH).optional(),
   /** The time of the first logged set. Undo keeps it, because the merge rule depends on it. */
   startedAt: epochMsSchema.optional(),

@@ -6,6 +6,7 @@ export const MAX_SECONDS = 24 * 60 * 60;
 export const MAX_DISTANCE_METERS = 1_000_000;
 export const MAX_SETS = 50;
 export const MAX_REST_SECONDS = 3600;
+export const REST_STEP_SECONDS = 15;
 
 export const amountSchema = z.object({
   reps: z.number().int().min(0).max(MAX_REPS).optional(),

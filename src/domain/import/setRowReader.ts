@@ -1,3 +1,5 @@
+import {MAX_NAME_LENGTH} from '../../models/common';
+import {MAX_EFFORT} from '../../models/dailyTask';
 import type {UnitSystem} from '../../models/profile';
 import {
   MAX_DISTANCE_METERS,
@@ -21,9 +23,7 @@ import type {TaskIdentity} from './parsedExport';
 import {convertRpeToEffort, parseRowKind, type RowKind} from './setKinds';
 import {DISTANCE_UNITS, parseUnitCell, WEIGHT_UNITS} from './unitFactors';
 
-const MAX_NAME_LENGTH = 120;
 const MAX_RPE = 10;
-const MAX_EFFORT = 5;
 /** A value at its limit may exceed it by this much after a unit conversion. */
 const LIMIT_TOLERANCE = 0.001;
 

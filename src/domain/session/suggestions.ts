@@ -1,11 +1,12 @@
 import type {DailyTask} from '../../models/dailyTask';
+import {MAX_EFFORT} from '../../models/dailyTask';
 import type {Target} from '../../models/target';
 import type {WorkoutTask} from '../../models/workout';
 import {addDays} from '../dates';
 import type {PlanContext, PlanEntry} from '../dayPlan';
 import {compareByCompletion} from '../historySummary';
 import {getProgressionKey, getWorkoutTaskPrescription} from '../prescription';
-import {isTargetHit, MAX_EASY_EFFORT, MAX_EFFORT} from '../progression';
+import {isTargetHit, MAX_EASY_EFFORT, RESET_LOAD_RATIO} from '../progression';
 import {resolveTarget} from '../resolveTarget';
 import {getBestOneRepMax} from '../sets';
 import {findSubstitutes, replaceExercise} from '../substitutes';
@@ -15,7 +16,6 @@ import {getRecentTasks} from '../taskQueries';
 const REPEAT_COUNT = 3;
 /** The first session and this many more without a better estimated 1RM make a stall. */
 const STALL_SESSION_COUNT = 3;
-const RESET_LOAD_RATIO = 0.9;
 
 /** A change to a workout that a pattern in the recent weeks calls for. */
 export interface Suggestion {

@@ -11,10 +11,8 @@ import {useUpdateProfile} from '../../hooks/profile/useUpdateProfile';
 import {useWorkoutSettingsForm} from '../../hooks/profile/useWorkoutSettingsForm';
 import {useProfile} from '../../hooks/store/useProfile';
 import {useFormatters} from '../../hooks/useFormatters';
-import {MAX_REST_SECONDS} from '../../models/target';
+import {MAX_REST_SECONDS, REST_STEP_SECONDS} from '../../models/target';
 import {useSaveAndLeave} from './useSaveAndLeave';
-
-const REST_STEP_SECONDS = 15;
 
 export function WorkoutSettingsScreen(): ReactElement {
   const {t} = useTranslation(['profile', 'common']);

@@ -1,9 +1,9 @@
+import {RESET_LOAD_RATIO} from '../../../../src/domain/progression';
 import {floorToWeightStep} from '../../../../src/domain/targetStep';
 import type {ReplyDraft} from '../coachEngine';
 import {findMentionedItem} from './exerciseMentions';
 import {askForExercise, findNamedTask, formatDay, type Question} from './question';
 
-const RESET_LOAD_RATIO = 0.9;
 const COMMON_EXERCISES = ['Back squat', 'Push-up', 'Deadlift', 'Plank'].map(name => ({name}));
 const PROGRESSION_RULE =
   'A target goes up one step after you hit it twice in a row at effort 3 or less. It comes down one step after a session at effort 5, or after two misses in a row.';

@@ -12,11 +12,9 @@ import {useProfile} from '../../../hooks/store/useProfile';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useWorkoutLabels} from '../../../hooks/workouts/useWorkoutLabels';
 import {METRICS} from '../../../models/exercise';
-import {MAX_REST_SECONDS} from '../../../models/target';
+import {MAX_REST_SECONDS, REST_STEP_SECONDS} from '../../../models/target';
 import type {TaskSheetProps} from './taskSheetProps';
 import {useTaskSettingsForm} from './useTaskSettingsForm';
-
-const REST_STEP_SECONDS = 15;
 
 export function TaskSettingsSheet(props: TaskSheetProps): ReactElement {
   const {getExerciseName} = useWorkoutLabels();
