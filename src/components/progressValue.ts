@@ -1,8 +1,9 @@
 import type {ViewProps} from 'react-native';
+import {clampValue} from '../domain/clampValue';
 
 /** Converts `progress`, from 0 to 1, to a percentage; a value out of range is clamped. */
 export function getPercent(progress: number): number {
-  return Math.min(100, Math.max(0, progress * 100));
+  return clampValue(progress * 100, 0, 100);
 }
 
 export function getProgressAccessibilityProps(label: string, percent: number): ViewProps {

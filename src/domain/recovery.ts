@@ -1,3 +1,4 @@
+import {clampValue} from './clampValue';
 import {addDays} from './dates';
 import {getMean} from './statistics';
 
@@ -70,7 +71,7 @@ function getHeartPart(
   }
   const baseline = getMean(baselineValues);
   const penalty = kind === 'hrv' ? 200 * (1 - value / baseline) : 400 * (value / baseline - 1);
-  return {kind, value, baseline, score: Math.min(100, Math.max(0, 100 - penalty))};
+  return {kind, value, baseline, score: clampValue(100 - penalty, 0, 100)};
 }
 
 function findValue(

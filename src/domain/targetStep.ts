@@ -6,6 +6,7 @@ import {
   MAX_WEIGHT_KG,
   type Target,
 } from '../models/target';
+import {clampValue} from './clampValue';
 import {convertFromKg, convertToKg, roundToStep} from './units';
 
 /** In kilograms or pounds. */
@@ -62,8 +63,4 @@ function stepTenPercent(value: number, sign: number, scale: typeof SECONDS_SCALE
   const steppedValue = roundToStep(value + sign * change, scale.rounding);
   // A value that is already under the floor, such as a 20 m carry, must not jump to it.
   return clampValue(steppedValue, Math.min(scale.min, value), scale.max);
-}
-
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }

@@ -11,3 +11,13 @@ export function createForegroundState(): Observable<boolean> {
     },
   };
 }
+
+/** Calls `listener` each time the app becomes active. Returns the function that unsubscribes. */
+export function subscribeToActivation(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+}

@@ -6,6 +6,7 @@ import {
   type AccessibilityActionEvent,
   type GestureResponderEvent,
 } from 'react-native';
+import {clampValue} from '../../domain/clampValue';
 import {findNearestIndex, type ValueAxis} from '../../domain/progress/chartScale';
 import {roundToStep} from '../../domain/units';
 import {Text} from '../Text';
@@ -62,9 +63,7 @@ export function ChartFrame({
     const lastIndex = valueFractions.length - 1;
     const step = nativeEvent.actionName === 'next' ? 1 : -1;
     const index =
-      selectedIndex === undefined
-        ? lastIndex
-        : Math.min(Math.max(selectedIndex + step, 0), lastIndex);
+      selectedIndex === undefined ? lastIndex : clampValue(selectedIndex + step, 0, lastIndex);
     setTouchFraction(valueFractions[index]);
     AccessibilityInfo.announceForAccessibility(formatSelection(index));
   }

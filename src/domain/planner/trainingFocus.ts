@@ -1,3 +1,5 @@
+import {getMean} from '../statistics';
+
 /** What a goal asks of a program. The three shares are fractions of the training days. */
 export interface TrainingFocus {
   liftingShare: number;
@@ -46,5 +48,5 @@ export function blendGoals(goals: readonly string[]): TrainingFocus {
 }
 
 function getMeanValue(focuses: readonly TrainingFocus[], field: keyof TrainingFocus): number {
-  return focuses.reduce((sum, focus) => sum + focus[field], 0) / focuses.length;
+  return getMean(focuses.map(focus => focus[field]));
 }

@@ -8,9 +8,9 @@ import {
   type SetLog,
   type Target,
 } from '../../models/target';
+import {clampValue} from '../clampValue';
 import {getSessionBase, type CompletedTask} from '../progression';
 import {getCountedSets, isCountedSet} from '../sets';
-import {clampValue} from '../targetStep';
 import {roundToStep} from '../units';
 
 const AMOUNT_FIELDS = amountSchema.keyof().options;

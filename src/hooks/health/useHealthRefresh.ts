@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {AppState} from 'react-native';
+import {subscribeToActivation} from '../../lib/foregroundState';
 import {useHealthActions} from './useHealthActions';
 
 /** Imports from the health store on mount and on each return to the foreground. Mount it once. */
@@ -11,11 +11,6 @@ export function useHealthRefresh(): void {
       refresh().catch(() => {});
     }
     refreshSilently();
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        refreshSilently();
-      }
-    });
-    return () => subscription.remove();
+    return subscribeToActivation(refreshSilently);
   }, [refresh]);
 }

@@ -1,5 +1,6 @@
 import {useRef, useState, type ReactElement, type ReactNode} from 'react';
 import type {VideoRef} from 'react-native-video';
+import {clampValue} from '../../domain/clampValue';
 import type {Article} from '../../models/article';
 import {AudioPlayerContext, type AudioPlayer, type PlaybackStatus} from './AudioPlayerContext';
 import {useResumePositions} from './useResumePositions';
@@ -83,7 +84,7 @@ export function AudioPlayerProvider({children}: {children: ReactNode}): ReactEle
     },
     seek(article, seconds) {
       // A position at the very end would leave nothing to play.
-      const positionSeconds = Math.max(0, Math.min(seconds, article.audioSeconds - 1));
+      const positionSeconds = clampValue(seconds, 0, article.audioSeconds - 1);
       saveResumeSeconds(article.id, positionSeconds);
       if (track?.article.id === article.id) {
         outputRef.current?.seek(positionSeconds);

@@ -2,11 +2,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
 import {useEffect, useMemo, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AppState} from 'react-native';
 import {getTimeZone} from 'react-native-localize';
 import {useReminderScheduler} from '../../contexts/ReminderSchedulerProvider';
 import {useServices} from '../../contexts/ServicesContext';
 import {planReminders, type PlannedReminder} from '../../domain/reminders/reminderPlan';
+import {subscribeToActivation} from '../../lib/foregroundState';
 import type {WallClockReminder} from '../../lib/reminders/reminderScheduler';
 import {showToast} from '../../lib/toast';
 import {usePlanContext} from '../tasks/usePlanContext';
@@ -62,12 +62,7 @@ export function useReminderEffects(): void {
     }
 
     reconcileReminders();
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        reconcileReminders();
-      }
-    });
-    return () => subscription.remove();
+    return subscribeToActivation(reconcileReminders);
   }, [permission, plan, scheduler, t, timeZone]);
 
   useEffect(
