@@ -11,7 +11,7 @@ export const METRO_PORT = 8081;
 const MEDIA_PORT = 9105;
 
 /** Returns the number added to every port. `npm test` sets it to run beside `npm run dev`. */
-export function getPortOffset(): number {
+function getPortOffset(): number {
   return Number(process.env.TICKSET_PORT_OFFSET ?? 0);
 }
 

@@ -33,21 +33,14 @@ interface CheckboxProps {
   isChecked: boolean;
   accessibilityLabel: string;
   onChange(isChecked: boolean): void;
-  isDisabled?: boolean;
 }
 
-export function Checkbox({
-  isChecked,
-  accessibilityLabel,
-  onChange,
-  isDisabled = false,
-}: CheckboxProps): ReactElement {
+export function Checkbox({isChecked, accessibilityLabel, onChange}: CheckboxProps): ReactElement {
   return (
     <Pressable
       role="checkbox"
       aria-label={accessibilityLabel}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={() => onChange(!isChecked)}
       className="h-11 w-11 items-center justify-center active:opacity-60">
       <CheckMark isChecked={isChecked} />

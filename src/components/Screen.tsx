@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement, ReactNode, Ref} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -24,7 +24,6 @@ interface ScreenProps {
   background?: 'flat' | 'gradient';
   /** If false, `children` fill the space between the header and the footer. */
   isScrollable?: boolean;
-  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -37,7 +36,6 @@ export function Screen({
   footer,
   background = 'flat',
   isScrollable = true,
-  scrollRef,
   children,
 }: ScreenProps): ReactElement {
   const {t} = useTranslation();
@@ -69,7 +67,6 @@ export function Screen({
         <View className="flex-1 overflow-hidden rounded-card">
           {isScrollable ? (
             <ScrollView
-              ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
               contentContainerClassName="grow gap-2.5">

@@ -8,7 +8,7 @@ import type {PendingIndex} from './pendingIndex';
 import {CorruptPartitionError} from './storeErrors';
 
 /** Android stores a row over 2 MB but cannot read it back. A UTF-16 unit takes up to 3 bytes. */
-export const MAX_PARTITION_LENGTH = 600_000;
+const MAX_PARTITION_LENGTH = 600_000;
 const GROUPING_CHUNK_SIZE = 500;
 
 interface PartitionUpdate {

@@ -1,4 +1,4 @@
-export const STORE_FORMAT_VERSION = 1;
+const STORE_FORMAT_VERSION = 1;
 
 /** Returns the prefix of every key of one user. Sign-out removes all keys that have it. */
 export function getUserKeyPrefix(uid: string): string {

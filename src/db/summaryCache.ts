@@ -45,7 +45,7 @@ interface SummaryCacheDependencies {
   loadRecentWeeks(startDate: string): Promise<void>;
 }
 
-export function getRecentStartDate(today: string): string {
+function getRecentStartDate(today: string): string {
   return getWeekStart(addDays(today, -RECENT_DAY_COUNT));
 }
 

@@ -19,7 +19,7 @@ import {isTargetOpen} from './taskUpdates';
 import type {TrainingData} from './trainingData';
 
 /** The id of the group of tasks that were added by hand. */
-export const SINGLE_TASKS_GROUP_ID = 'single';
+const SINGLE_TASKS_GROUP_ID = 'single';
 
 export interface PlanContext extends ProgramContext {
   exercises: ExerciseMap;

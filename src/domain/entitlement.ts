@@ -11,7 +11,7 @@ export function isEntitlementActive(entitlement: Entitlement, nowMs: number): bo
 }
 
 /** Returns whether `entitlement` has passed `expiresAt` and the store may have renewed it. */
-export function isRenewalUnconfirmed(entitlement: Entitlement, nowMs: number): boolean {
+function isRenewalUnconfirmed(entitlement: Entitlement, nowMs: number): boolean {
   return entitlement.pro && !isEntitlementActive(entitlement, nowMs);
 }
 

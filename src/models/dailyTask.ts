@@ -37,4 +37,3 @@ export const dailyTaskSchema = syncedRecordSchema.extend({
   importId: idSchema.optional(),
 });
 export type DailyTask = z.infer<typeof dailyTaskSchema>;
-export type TaskStatus = DailyTask['status'];

@@ -6,7 +6,6 @@ export const STORE_KINDS = ['weight', 'height', 'bmi'] as const;
 export type StoreKind = (typeof STORE_KINDS)[number];
 
 export const CHECK_IN_KINDS = ['sleep', 'restingHR', 'hrv'] as const;
-export type CheckInKind = (typeof CHECK_IN_KINDS)[number];
 
 export const HEALTH_KINDS = [...STORE_KINDS, ...CHECK_IN_KINDS] as const;
 export type HealthKind = (typeof HEALTH_KINDS)[number];

@@ -7,7 +7,7 @@ import {assertAccountExists, RemoteError, type RemoteStore} from './remoteStore'
 
 const BATCH_SIZE = 100;
 /** The rules refuse an `updatedAt` that is further than this ahead of the server time. */
-export const MAX_CLOCK_LEAD_MS = MS_PER_DAY;
+const MAX_CLOCK_LEAD_MS = MS_PER_DAY;
 
 /** Why records remain queued after a push that reached the server. */
 export type Refusal = 'refused' | 'clockAhead';

@@ -20,8 +20,3 @@ export async function fireSwipe(
     ]);
   });
 }
-
-/** Performs the tap gesture that was built with `.withTestId(testId)`. */
-export async function fireTap(testId: string) {
-  await act(async () => fireGestureHandler(getByGestureTestId(testId)));
-}

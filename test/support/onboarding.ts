@@ -21,7 +21,7 @@ export async function submitSignIn(email: string, password = TEST_PASSWORD) {
 }
 
 /** Sets up a metric profile named Alex with a strength goal, and declines health access. */
-export async function completeProfileSetup() {
+async function completeProfileSetup() {
   await typeText('Name (optional)', 'Alex');
   await typeText('Birth year', '1994');
   await pressTab('kg and km');

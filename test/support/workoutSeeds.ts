@@ -5,7 +5,7 @@ import {createExerciseMap} from '../../src/models/exercise';
 import type {WorkoutTask} from '../../src/models/workout';
 import {createTrainingData, createWorkout, createWorkoutTask, TEST_DATE} from './records';
 
-export const UPPER_BODY_TASKS: Partial<WorkoutTask>[] = [
+const UPPER_BODY_TASKS: Partial<WorkoutTask>[] = [
   {exerciseId: 'bench_press', reps: 8, weightKg: 50, restSeconds: 120},
   {exerciseId: 'pull_up', reps: 6},
   {exerciseId: 'overhead_press', weightKg: 30, supersetId: 'arms'},

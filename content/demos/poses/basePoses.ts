@@ -133,7 +133,7 @@ export function createBreathing(pose: Pose): Keyframe[] {
 }
 
 /** Returns `pose` with its left and right sides exchanged. */
-export function swapSides<T extends Pose>(pose: T): T {
+function swapSides<T extends Pose>(pose: T): T {
   return {
     ...pose,
     twist: -(pose.twist ?? 0),

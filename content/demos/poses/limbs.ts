@@ -2,7 +2,7 @@ import {BODY, type AngleLimb, type TargetLimb} from '../rig/pose';
 import {getPolarPoint, toRadians, type Vector} from '../rig/vector';
 
 /** Height of the hand's centre above the surface that it rests on. */
-export const HAND_HEIGHT = 4;
+const HAND_HEIGHT = 4;
 
 /** A free limb. Angles are in the side view; spreads are degrees away from the midline. */
 export function bendLimb(

@@ -58,7 +58,7 @@ interface Chain {
 }
 
 /** Converts `[front, up, right]` components in `transform` to a scene direction. */
-export function toSceneDirection(transform: Transform, [front, up, right]: Vector): Vector {
+function toSceneDirection(transform: Transform, [front, up, right]: Vector): Vector {
   const sagittal = movePoint(scaleVector(transform.front, front), transform.up, up);
   return movePoint(sagittal, transform.right, right);
 }

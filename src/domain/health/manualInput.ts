@@ -4,7 +4,7 @@ import {parseDecimalInput} from '../decimalInput';
 import {convertFromKg, convertToKg, METERS_PER_INCH, roundToStep} from '../units';
 import {HEALTH_LIMITS} from './limits';
 
-export const INCHES_PER_FOOT = 12;
+const INCHES_PER_FOOT = 12;
 
 /** Returns a sample's `value` in the unit that the user types: kg or lb, cm or inches, or as is. */
 export function convertToInputUnit(

@@ -2,7 +2,7 @@ import {addDays, getWeekday, listDates} from '../dates';
 import {getDayTasks, type PlanContext} from '../dayPlan';
 import {getScheduledWorkouts} from '../schedule';
 
-export const REMINDER_WINDOW_DAYS = 28;
+const REMINDER_WINDOW_DAYS = 28;
 
 /** One reminder, in wall-clock time. */
 export interface PlannedReminder {

@@ -29,7 +29,7 @@ export function isBarbellLift(exercise: Exercise | undefined): boolean {
   return exercise?.equipment.includes('barbell') === true && exercise.needsWeight;
 }
 
-export function getBarWeightKg({unit, barWeightKg}: BarSettings): number {
+function getBarWeightKg({unit, barWeightKg}: BarSettings): number {
   return barWeightKg ?? convertToKg(STANDARD_BAR_WEIGHT[unit], unit);
 }
 
