@@ -1,6 +1,6 @@
 import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
 import {useNavigation, useRoute, type RouteProp} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
@@ -23,6 +23,14 @@ export function WorkoutsScreen(): ReactElement {
   const {segment = 'mine'} = useRoute<RouteProp<TabParamList, 'Workouts'>>().params ?? {};
   const selectSegment = (value: typeof segment | undefined): void =>
     tabNavigation.setParams({segment: value});
+  // The off-screen pages mount in an interruptible render after the first frame.
+  const areAllPagesMounted = useDeferredValue(true, false);
+  const mountedSegments: readonly string[] = areAllPagesMounted ? SEGMENTS : [segment];
+  const pages = {
+    mine: <MyWorkoutsPage onBrowseLibrary={() => selectSegment('library')} />,
+    library: <LibraryPage />,
+    programs: <ProgramsPage />,
+  };
 
   return (
     <TabScreen
@@ -53,11 +61,7 @@ export function WorkoutsScreen(): ReactElement {
           onPageChange={index => selectSegment(SEGMENTS[index])}>
           {SEGMENTS.map(value => (
             <View key={value} className="flex-1 px-2.5">
-              {value === 'mine' && (
-                <MyWorkoutsPage onBrowseLibrary={() => selectSegment('library')} />
-              )}
-              {value === 'library' && <LibraryPage />}
-              {value === 'programs' && <ProgramsPage />}
+              {mountedSegments.includes(value) && pages[value]}
             </View>
           ))}
         </Pager>
