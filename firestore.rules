@@ -264,7 +264,7 @@ service cloud.firestore {
 
     // Sync
 
-    // The same order as `isNewerCopy` in src/db/mergeOrder.ts: a started task beats an unstarted
+    // The same order as `isNewerCopy` in src/db/mergeOrder.ts: a started task overrides an unstarted
     // copy, and otherwise the later `updatedAt` wins. The stored copy wins a tie.
     function isNewerCopy(data, stored) {
       return ('startedAt' in data) == ('startedAt' in stored)
@@ -272,7 +272,7 @@ service cloud.firestore {
         : 'startedAt' in data;
     }
 
-    // A stamp over 24 hours ahead is refused, so that a wrong clock cannot win indefinitely.
+    // A timestamp over 24 hours ahead is refused, so that a wrong clock cannot win indefinitely.
     function canWriteRecord(uid, id) {
       let data = request.resource.data;
       return isOwner(uid)

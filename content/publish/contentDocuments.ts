@@ -31,7 +31,7 @@ export function createContentDocuments(mediaBaseUrl: string): ContentDocument[] 
   ];
 }
 
-/** Returns the fields of `item` that `schema` knows, so that a program's plan stays out of it. */
+/** Returns the fields of `item` that `schema` declares, so that a program's plan stays out of it. */
 export function createDocument(
   path: string,
   schema: z.ZodType<DocumentData, z.ZodTypeDef, unknown>,

@@ -5,8 +5,7 @@ import {getProgressionKey, getWorkoutTaskPrescription} from '../../src/domain/pr
 import {getNextTarget, type CompletedTask} from '../../src/domain/progression';
 import {finishTask, replaceSetLogs, skipTask} from '../../src/domain/taskUpdates';
 import type {UserBadge} from '../../src/models/badge';
-import type {DailyTask} from '../../src/models/dailyTask';
-import {MAX_EFFORT} from '../../src/models/dailyTask';
+import {MAX_EFFORT, type DailyTask} from '../../src/models/dailyTask';
 import type {Goal} from '../../src/models/goal';
 import type {Amount, SetLog, Target} from '../../src/models/target';
 import type {Workout, WorkoutTask} from '../../src/models/workout';

@@ -53,7 +53,7 @@ export async function fetchEntitlement(
   if (!hasNewPurchase && !isVerificationDue(stored, nowMs)) {
     return stored;
   }
-  // If the store gives no answer, the stored value stands until its `expiresAt`.
+  // If the store gives no answer, the stored value applies until its `expiresAt`.
   return verifyPurchase(services, purchase).then(
     response => response.entitlement,
     () => stored,

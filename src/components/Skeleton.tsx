@@ -10,7 +10,7 @@ import Animated, {
 
 const PULSE_DURATION_MS = 800;
 
-/** Pulsing grey blocks that stand for loading rows inside a card or sheet. */
+/** Pulsing grey blocks that represent loading rows inside a card or sheet. */
 export function Skeleton({
   rowCount = 3,
   rowHeight = 62,

@@ -6,7 +6,7 @@ export function getStartedAt(record: AnyRecord | undefined): number | undefined 
 
 /**
  * Returns true if `record` wins the merge against the server's copy, which wins a tie. A started
- * task beats an unstarted copy whatever their stamps, so that a stale skip cannot erase logged
+ * task overrides an unstarted copy whatever their timestamps, so that a stale skip cannot erase logged
  * sets. `isNewerCopy` in firestore.rules is the same order.
  */
 export function isNewerCopy(record: AnyRecord, serverRecord: AnyRecord): boolean {

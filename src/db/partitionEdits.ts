@@ -45,7 +45,7 @@ export function editPartition(
   };
 }
 
-/** Stamps a local write so that it wins the merge against the copy that it replaces. */
+/** Sets `updatedAt` on a local write so that it wins the merge against the copy that it replaces. */
 export function createLocalEdit(nowMs: number): RecordEdit {
   return (incoming, stored) => {
     const updatedAt = Math.max(Math.floor(nowMs), (stored?.updatedAt ?? 0) + 1);
@@ -72,8 +72,8 @@ export const adoptServerCopy: RecordEdit = (serverRecord, stored) => {
 export const confirmPush: RecordEdit = (pushed, stored) =>
   stored?.updatedAt === pushed.updatedAt ? {record: stored, isPending: false} : undefined;
 
-/** Replaces the stamp of a record unless it was edited again during its push. */
-export function createRestampEdit(updatedAt: number): RecordEdit {
+/** Replaces the timestamp of a record unless it was edited again during its push. */
+export function createTimestampEdit(updatedAt: number): RecordEdit {
   return (refused, stored) =>
     stored?.updatedAt === refused.updatedAt
       ? {record: {...stored, updatedAt}, isPending: true}

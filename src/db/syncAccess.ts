@@ -1,7 +1,7 @@
 import type {Enqueue} from '../lib/serialQueue';
 import type {AnyRecord, CollectionEntry} from '../models/collections';
 import {forEachChunk} from './chunks';
-import {adoptServerCopy, confirmPush, createRestampEdit} from './partitionEdits';
+import {adoptServerCopy, confirmPush, createTimestampEdit} from './partitionEdits';
 import {getPartitionCollection, getPartitionId, type PartitionId} from './partitions';
 import {PARTITION_CHUNK_SIZE, type PartitionStorage} from './partitionStorage';
 import type {PendingIndex} from './pendingIndex';
@@ -19,7 +19,7 @@ export interface SyncAccess {
   markPushed(entries: readonly CollectionEntry[]): Promise<void>;
   /** Adopts each of the server's records that wins or ties against the local copy. */
   mergePulled(entries: readonly CollectionEntry[]): Promise<void>;
-  restamp(entry: CollectionEntry, updatedAt: number): Promise<void>;
+  replaceTimestamp(entry: CollectionEntry, updatedAt: number): Promise<void>;
   /** Replaces a corrupt partition with those of the server's `records` that belong to it. */
   restorePartition(partitionId: PartitionId, records: readonly AnyRecord[]): Promise<void>;
 }
@@ -77,8 +77,8 @@ export function createSyncAccess(dependencies: SyncAccessDependencies): SyncAcce
     },
     markPushed: entries => enqueue(() => writer.writeFromSync(entries, confirmPush)),
     mergePulled: entries => enqueue(() => writer.writeFromSync(entries, adoptServerCopy)),
-    restamp: (entry, updatedAt) =>
-      enqueue(() => writer.writeFromSync([entry], createRestampEdit(updatedAt))),
+    replaceTimestamp: (entry, updatedAt) =>
+      enqueue(() => writer.writeFromSync([entry], createTimestampEdit(updatedAt))),
     restorePartition(partitionId, records) {
       const collection = getPartitionCollection(partitionId);
       const ownRecords = records.filter(

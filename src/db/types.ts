@@ -23,7 +23,7 @@ export interface LocalStore {
   getSnapshot(): StoreSnapshot;
   subscribe(listener: () => void): () => void;
   /**
-   * Stamps, stores and queues for sync the records that `createChanges` returns. Writes run one at
+   * Timestamps, stores and queues for sync the records that `createChanges` returns. Writes run one at
    * a time, so `createChanges` sees every earlier write. Rejects if storage fails.
    */
   write(createChanges: (snapshot: StoreSnapshot) => RecordChanges): Promise<void>;

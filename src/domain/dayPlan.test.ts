@@ -48,7 +48,7 @@ test('does not derive a task again after it was removed', () => {
   expect(getEntries({...scheduledWorkout, tasks: [{...task, deleted: true}]})).toEqual([]);
 });
 
-test('shares progress between a workout and a task added by hand with the same numbers', () => {
+test('shares progress between a workout and a manually added task with the same numbers', () => {
   expect(getEntries({...scheduledWorkout, tasks: easyTasks})[0].task.target.reps).toBe(11);
 });
 
@@ -91,7 +91,7 @@ test('keeps a logged task and its workout name after the workout is deleted', ()
   expect(groups).toMatchObject([{name: 'Full body', entries: [{task, workoutTaskId: null}]}]);
 });
 
-test('lists workouts before the tasks added by hand', () => {
+test('lists workouts before the manually added tasks', () => {
   const {groups} = getDayPlan(
     TEST_DATE,
     createContext({...scheduledWorkout, tasks: [createTask()]}),

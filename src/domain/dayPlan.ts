@@ -18,7 +18,7 @@ import {getStoredTasks, summarizeThrough} from './taskQueries';
 import {isTargetOpen} from './taskUpdates';
 import type {TrainingData} from './trainingData';
 
-/** The id of the group of tasks that were added by hand. */
+/** The id of the group of manually added tasks. */
 const SINGLE_TASKS_GROUP_ID = 'single';
 
 export interface PlanContext extends ProgramContext {
@@ -30,7 +30,7 @@ export interface PlanEntry {
   task: DailyTask;
   /** Undefined if the exercise has been removed. */
   exercise: Exercise | undefined;
-  /** Null for a task added by hand, and once its workout task has been deleted. */
+  /** Null for a manually added task, and once its workout task has been deleted. */
   workoutTaskId: string | null;
   targetChange?: TargetChange;
   restSeconds?: number;
@@ -39,7 +39,7 @@ export interface PlanEntry {
 
 export interface TaskGroup {
   id: string;
-  /** Absent for the tasks that were added by hand. */
+  /** Absent for the manually added tasks. */
   name?: string;
   program?: {title: string; weekNumber: number};
   entries: PlanEntry[];
@@ -95,7 +95,7 @@ export function getPlanEntries(plan: Pick<DayPlan, 'groups'>): PlanEntry[] {
   return plan.groups.flatMap(group => group.entries);
 }
 
-/** Orders workouts by name, before the tasks added by hand, and their tasks by position. */
+/** Orders workouts by name, before the manually added tasks, and their tasks by position. */
 function comparePlanOrder(first: DailyTask, second: DailyTask): number {
   return (
     Number(!first.workoutName) - Number(!second.workoutName) ||

@@ -30,7 +30,7 @@ import {RemoteError, type RemoteState, type RemoteStore} from './remoteStore';
 const PAGE_SIZE = 200;
 const PARSE_CHUNK_SIZE = 50;
 const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
-/** The Auth SDK signs out by itself after some of these, and keeps a dead token after others. */
+/** The Auth SDK signs out by itself after some of these, and keeps an invalid token after others. */
 const DEAD_TOKEN_CODES = [
   'auth/invalid-refresh-token',
   'auth/invalid-user-token',

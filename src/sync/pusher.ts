@@ -53,11 +53,11 @@ export function createPusher(local: SyncAccess, remote: RemoteStore, clock: Cloc
       return;
     }
     const serverTimeMs = await getServerTimeMs();
-    const maxStamp = serverTimeMs + MAX_CLOCK_LEAD_MS;
-    const correctedStamp = Math.max(serverTimeMs, (serverRecord?.updatedAt ?? 0) + 1);
-    isClockAhead = clock.getNow() > maxStamp;
-    if (!isClockAhead && record.updatedAt > maxStamp && correctedStamp <= maxStamp) {
-      await local.restamp(entry, correctedStamp);
+    const maxUpdatedAt = serverTimeMs + MAX_CLOCK_LEAD_MS;
+    const correctedUpdatedAt = Math.max(serverTimeMs, (serverRecord?.updatedAt ?? 0) + 1);
+    isClockAhead = clock.getNow() > maxUpdatedAt;
+    if (!isClockAhead && record.updatedAt > maxUpdatedAt && correctedUpdatedAt <= maxUpdatedAt) {
+      await local.replaceTimestamp(entry, correctedUpdatedAt);
     } else {
       refusedVersions.add(getVersionKey(entry));
     }

@@ -197,7 +197,7 @@ async function expectConvergence({server, nodes}: Simulation) {
 
 /** Returns the acknowledged edits that the server's final copy neither is nor rightly replaces. */
 function findLostEdits({server, edits}: Simulation) {
-  const isRestamped = (edit: StoredEdit) =>
+  const isTimestampReplaced = (edit: StoredEdit) =>
     edit.record.updatedAt > edit.trueTimeMs + 24 * MS_PER_HOUR;
   const editsInOrder = [...edits.values()];
   return editsInOrder.filter((edit, editIndex) => {
@@ -210,12 +210,12 @@ function findLostEdits({server, edits}: Simulation) {
     if ((startedAt === undefined) !== (winner.startedAt === undefined)) {
       return startedAt !== undefined;
     }
-    // A future stamp is replaced, so its edit counts from the true time at which it was made.
-    const laterRestampedEdits = editsInOrder
+    // A future timestamp is replaced, so its edit counts from the true time at which it was made.
+    const laterCorrectedEdits = editsInOrder
       .slice(editIndex)
-      .filter(other => other.record.id === id && isRestamped(other));
+      .filter(other => other.record.id === id && isTimestampReplaced(other));
     return (
-      winner.updatedAt < Math.min(updatedAt, ...laterRestampedEdits.map(other => other.trueTimeMs))
+      winner.updatedAt < Math.min(updatedAt, ...laterCorrectedEdits.map(other => other.trueTimeMs))
     );
   });
 }

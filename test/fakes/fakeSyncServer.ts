@@ -18,7 +18,7 @@ export type NetworkFault = 'lostRequest' | 'lostReply' | 'lateCommit';
 export class FakeSyncServer {
   nowMs = Date.parse('2027-01-07T12:00:00Z');
   hasDeletionMarker = false;
-  /** Stands for a rule that the record does not satisfy. */
+  /** Simulates a rule that the record does not satisfy. */
   isRefused: (record: AnyRecord) => boolean = () => false;
   readonly rows = new Map<string, ServerRow>();
   private state: RemoteState | undefined;

@@ -105,7 +105,7 @@ describe('the merge order', () => {
 
   test.each([
     ['a later copy', planned, planned, 11, true],
-    ['a copy with the same stamp', planned, planned, 10, false],
+    ['a copy with the same timestamp', planned, planned, 10, false],
     ['an earlier copy', planned, planned, 9, false],
     ['an earlier started copy of a planned task', planned, started, 9, true],
     ['a later planned copy of a started task', started, planned, 11, false],
@@ -119,7 +119,7 @@ describe('the merge order', () => {
   test.each([
     [23, true],
     [25, false],
-  ])('decides a stamp %i hours ahead', async (hourCount, isAccepted) => {
+  ])('decides a timestamp %i hours ahead', async (hourCount, isAccepted) => {
     const task = createTask({updatedAt: Date.now() + hourCount * MS_PER_HOUR});
 
     expect(await rules.writeRecord('dailyTasks', task)).toBe(isAccepted);

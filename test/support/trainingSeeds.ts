@@ -18,7 +18,7 @@ function createPastTasks(pastTasks: PastTask[], today: string) {
   );
 }
 
-/** A user with a Push-up added by hand for today. */
+/** A user with a Push-up added manually for today. */
 export function createPushUpSeed(pastTasks: PastTask[] = []): UserSeed {
   return {
     records: ({today}) => ({

@@ -7,7 +7,7 @@ import type {BillingDependencies} from './storeVerifier';
 
 /**
  * Asks the stores again about each purchase bound to `uid`, except `verifiedPurchase`. If a store
- * gives no answer, its last answer stands until `expiresAt`.
+ * gives no answer, its last answer applies until `expiresAt`.
  */
 export async function refreshEntitlement(
   dependencies: BillingDependencies,

@@ -66,7 +66,7 @@ const removeImport = (store, earlierBadgeCodes = []) =>
   undoImport(store, {importId: 'import', earlierBadgeCodes, today: TEST_DATE}, ignoreProgress);
 
 const sortById = records => [...records].sort((a, b) => (a.id < b.id ? -1 : 1));
-const removeStamps = records =>
+const removeTimestamps = records =>
   sortById(records).map(record => ({...record, updatedAt: undefined}));
 
 describe('import', () => {
@@ -159,7 +159,7 @@ describe('undo', () => {
 
     await importCsv(store, text);
 
-    expect(removeStamps(await store.readTasks())).toEqual(removeStamps(importedTasks));
+    expect(removeTimestamps(await store.readTasks())).toEqual(removeTimestamps(importedTasks));
   });
 });
 
@@ -197,7 +197,7 @@ describe('round trips', () => {
   async function readRecords(store) {
     const data = store.getSnapshot();
     return [data.workouts, data.workoutTasks, data.enrollments, await store.readTasks()].map(
-      removeStamps,
+      removeTimestamps,
     );
   }
 

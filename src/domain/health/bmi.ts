@@ -8,7 +8,7 @@ export type BmiCategory = 'underweight' | 'healthy' | 'overweight' | 'obese';
 const ADULT_AGE_YEARS = 18;
 
 /**
- * Returns one BMI per date, oldest first. A date's BMI sample stands unless its weight is newer.
+ * Returns one BMI per date, oldest first. A date's BMI sample is used unless its weight is newer.
  * A weight uses the height known on its date, or the first height if it was recorded later.
  */
 export function getBmiPoints(samples: readonly HealthSample[]): ChartPoint[] {

@@ -59,7 +59,7 @@ export function createDateReader(getConventions: () => FileConventions): DateRea
 
 /**
  * Returns the months that `word` can denote. Where languages disagree (`lip` is July in Polish and
- * June in Croatian), only those that know the most month names of the file count.
+ * June in Croatian), only those that match the most month names of the file count.
  */
 function listMonths(
   word: string,

@@ -3,7 +3,7 @@ import type {Exercise, ExerciseMap} from '../../models/exercise';
 import {createDerivedId} from '../ids';
 import {getImportedNameKey, type ImportEntry} from './importEntries';
 
-/** The exercise that one name in a file stands for. */
+/** The exercise that one name in a file maps to. */
 export interface ExerciseMatch {
   key: string;
   /** As the file spells it. */

@@ -58,7 +58,7 @@ function createImportedTask(
     completedAt: identity?.completedAt ?? startedAt + (workout.durationSeconds ?? 0) * 1000,
     workoutId: identity?.workoutId,
     workoutTaskId: identity?.workoutTaskId,
-    // In Tickset's own CSV, a task without a workout name was added by hand.
+    // In Tickset's own CSV, a task without a workout name was added manually.
     workoutName: workout.name || (identity ? undefined : defaultWorkoutName),
     importId,
     ...summarizeSetLogs(setLogs),

@@ -17,7 +17,7 @@ const STANDARD_EXERCISE_IDS = [
   'pull_up', 'chin_up', 'lat_pulldown', 'plank',
 ];
 const HEAVIEST_LIFT_IDS = ['back_squat', 'deadlift'];
-/** Easier or low-load versions, for beginners and for want of anything else. */
+/** Easier or low-load versions, for beginners and as a fallback. */
 const REGRESSION_IDS = [
   'knee_push_up',
   'incline_push_up',

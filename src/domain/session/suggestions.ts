@@ -1,5 +1,4 @@
-import type {DailyTask} from '../../models/dailyTask';
-import {MAX_EFFORT} from '../../models/dailyTask';
+import {MAX_EFFORT, type DailyTask} from '../../models/dailyTask';
 import type {Target} from '../../models/target';
 import type {WorkoutTask} from '../../models/workout';
 import {addDays} from '../dates';

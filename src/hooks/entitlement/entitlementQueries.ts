@@ -8,7 +8,7 @@ export const entitlementKeys = {
   plans: ['billingPlans'] as const,
 };
 
-/** The persisted result is the entitlement cache. Offline, it stands until its `expiresAt`. */
+/** The persisted result is the entitlement cache. Offline, it applies until its `expiresAt`. */
 export function getEntitlementQuery(
   services: EntitlementServices,
   uid: string,

@@ -16,7 +16,7 @@ import {useExercises} from '../catalog/useExercises';
 import {useProfile} from '../store/useProfile';
 import type {GoalFields} from './useGoalActions';
 
-/** An empty string stands for an absent value. */
+/** An empty string represents an absent value. */
 export interface GoalValues {
   type: GoalType;
   exerciseId: string;

@@ -15,7 +15,7 @@ import type {Exercise} from '../../models/exercise';
 import {useWriteRecords} from '../store/useWriteRecords';
 import {useUpdateTask} from './useUpdateTask';
 
-/** Each action stores its change, and offers Undo where the change could be a slip. */
+/** Each action stores its change, and offers Undo where the change could be accidental. */
 export interface TaskActions {
   addTask(exercise: Exercise, date: string): Promise<void>;
   /** `weightKg` completes a target that has no weight yet. */

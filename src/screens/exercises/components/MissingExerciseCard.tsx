@@ -6,7 +6,7 @@ import {ExerciseLoadState} from '../../../components/exercises/ExerciseLoadState
 import {Archive} from '../../../components/icons';
 import {useExercises} from '../../../hooks/catalog/useExercises';
 
-/** Stands for an exercise that has not been downloaded yet, or that no longer exists. */
+/** The placeholder for an exercise that has not been downloaded yet, or that no longer exists. */
 export function MissingExerciseCard(): ReactElement {
   const {t} = useTranslation('exercises');
   const {status} = useExercises();

@@ -19,7 +19,7 @@ import {PurchaseActions} from './PurchaseActions';
 /** The height that shows the benefits, the plans and the terms together at normal text size. */
 const FULL_LAYOUT_HEIGHT = 660;
 
-/** The whole paywall. In a tab it stands in for a locked screen, and has no close button. */
+/** The whole paywall. In a tab it replaces a locked screen, and has no close button. */
 export function PaywallView({placement}: {placement: 'tab' | 'stack'}): ReactElement {
   const {t} = useTranslation(['paywall', 'common']);
   const navigation = useNavigation();

@@ -11,7 +11,7 @@ import {Skeleton} from '../../../components/Skeleton';
 import type {LoadedWeeks} from '../../../hooks/store/useLoadedWeeks';
 import {useFormatters} from '../../../hooks/useFormatters';
 
-/** Stands in for a task or workout that is loading, is unreadable or has been removed. */
+/** The placeholder for a task or workout that is loading, is unreadable or has been removed. */
 export function UnavailableScreen({
   date,
   status,
