@@ -4,10 +4,6 @@ import type {Scene} from '../support/scene';
 
 const user = {historyWeekCount: 1};
 
-async function pressButton({page}: PreviewApp, name: string) {
-  await page.getByRole('button', {name, exact: true}).last().click();
-}
-
 async function openSyncedAccount(app: PreviewApp) {
   await app.navigate('Account');
   await app.page.getByText('All changes synced').waitFor();
@@ -48,7 +44,7 @@ export const scenes: Scene[] = [
     user,
     async prepare(app) {
       await openAccountWithQueue(app);
-      await pressButton(app, 'Sign out');
+      await app.pressButton('Sign out');
       await app.page.getByText('Sign out anyway').waitFor();
     },
   },
@@ -57,9 +53,9 @@ export const scenes: Scene[] = [
     user: {},
     async prepare(app) {
       await openSyncedAccount(app);
-      await pressButton(app, 'Change password');
+      await app.pressButton('Change password');
       await app.page.getByLabel('New password', {exact: true}).fill('short');
-      await pressButton(app, 'Save new password');
+      await app.pressButton('Save new password');
       await app.page.getByText('Enter your password.').waitFor();
     },
   },
@@ -68,7 +64,7 @@ export const scenes: Scene[] = [
     user: {},
     async prepare(app) {
       await openSyncedAccount(app);
-      await pressButton(app, 'Delete account');
+      await app.pressButton('Delete account');
       await app.page.getByText('Delete my account').waitFor();
     },
   },
@@ -78,7 +74,7 @@ export const scenes: Scene[] = [
     user: {},
     async prepare(app) {
       await expireSignIn(app);
-      await pressButton(app, 'Sign in again');
+      await app.pressButton('Sign in again');
       await app.page.getByText('Forgot your password?').waitFor();
     },
   },

@@ -3,10 +3,6 @@ import type {Scene} from '../support/scene';
 
 const user = {isPro: true, historyWeekCount: 4};
 
-function pressButton(app: PreviewApp, name: string): Promise<void> {
-  return app.page.getByRole('button', {name, exact: true}).first().click();
-}
-
 async function openConsent(app: PreviewApp): Promise<void> {
   await app.navigate('Tabs', {screen: 'Coach'});
   await app.page.getByText('Before you start').waitFor();
@@ -14,13 +10,13 @@ async function openConsent(app: PreviewApp): Promise<void> {
 
 async function openChat(app: PreviewApp): Promise<void> {
   await openConsent(app);
-  await pressButton(app, 'Agree and start');
+  await app.pressButton('Agree and start');
   await app.page.getByLabel('Ask your coach').waitFor();
 }
 
 async function sendMessage(app: PreviewApp, text: string): Promise<void> {
   await app.page.getByLabel('Ask your coach').fill(text);
-  await pressButton(app, 'Send');
+  await app.pressButton('Send');
 }
 
 async function openGenerator(app: PreviewApp): Promise<void> {
@@ -46,9 +42,9 @@ export const scenes: Scene[] = [
     async prepare(app) {
       await openChat(app);
       await sendMessage(app, 'Move today to tomorrow');
-      await pressButton(app, 'Apply');
+      await app.pressButton('Apply');
       await app.page.getByRole('button', {name: 'Undo'}).waitFor();
-      await pressButton(app, 'Form tips');
+      await app.pressButton('Form tips');
       await app.page.getByText('Which exercise?').waitFor();
     },
   },
@@ -58,7 +54,7 @@ export const scenes: Scene[] = [
     async prepare(app) {
       await openChat(app);
       await app.failRequests(/coachReply/);
-      await pressButton(app, 'Motivate me');
+      await app.pressButton('Motivate me');
       await app.page.getByText("Couldn't reach your coach").waitFor();
       await app.page.getByLabel('Ask your coach').fill('Squat tips?');
       await app.setOnline(false);
@@ -71,7 +67,7 @@ export const scenes: Scene[] = [
     async prepare(app) {
       await openGenerator(app);
       await app.holdRequests(/generateProgram/);
-      await pressButton(app, 'Generate');
+      await app.pressButton('Generate');
       await app.page.getByText('Building your program').waitFor();
     },
   },
@@ -80,7 +76,7 @@ export const scenes: Scene[] = [
     user,
     async prepare(app) {
       await openGenerator(app);
-      await pressButton(app, 'Generate');
+      await app.pressButton('Generate');
       await app.page.getByRole('button', {name: 'Accept'}).waitFor();
     },
   },

@@ -1,6 +1,5 @@
 import type {UserSeed} from '../../../dev/seed/seedUser';
 import {addDays} from '../../../src/domain/dates';
-import type {PreviewApp} from '../support/PreviewApp';
 import type {Scene} from '../support/scene';
 
 const USER: UserSeed = {
@@ -38,10 +37,6 @@ const USER: UserSeed = {
   }),
 };
 
-function pressButton({page}: PreviewApp, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
-
 /** Returns a scene that opens the Profile tab and presses `buttonNames` in turn. */
 function createScene(name: string, buttonNames: (string | RegExp)[], user = USER): Scene {
   return {
@@ -50,7 +45,7 @@ function createScene(name: string, buttonNames: (string | RegExp)[], user = USER
     async prepare(app) {
       await app.page.getByRole('tab', {name: 'Profile'}).click();
       for (const buttonName of buttonNames) {
-        await pressButton(app, buttonName);
+        await app.pressButton(buttonName);
       }
     },
   };

@@ -29,10 +29,6 @@ async function openProgress(app: PreviewApp): Promise<void> {
   await app.page.getByRole('heading', {name: 'Strength', exact: true}).waitFor();
 }
 
-async function pressButton(app: PreviewApp, name: string | RegExp): Promise<void> {
-  await app.page.getByRole('button', {name}).first().click();
-}
-
 function scrollToHeading(name: string): (app: PreviewApp) => Promise<void> {
   return app =>
     app.page
@@ -48,7 +44,7 @@ async function connectWith(
     value => window.tickset.services.healthStore.setPermission(value),
     permission,
   );
-  await pressButton(app, /^Connect$/);
+  await app.pressButton(/^Connect$/);
   await app.page.getByRole('button', {name: 'Open health settings'}).first().waitFor();
 }
 
@@ -84,7 +80,7 @@ export const scenes: Scene[] = [
     name: 'exercise-sheet',
     async prepare(app) {
       await openProgressWithHistory(app);
-      await pressButton(app, /^Change exercise/);
+      await app.pressButton(/^Change exercise/);
     },
   },
   {name: 'empty', user: {}, prepare: openProgress},
@@ -102,7 +98,7 @@ export const scenes: Scene[] = [
     user: {},
     async prepare(app) {
       await openProgress(app);
-      await pressButton(app, /^Connect$/);
+      await app.pressButton(/^Connect$/);
       await app.page.getByText('kg · BMI 24.7').waitFor();
     },
   },
@@ -111,9 +107,9 @@ export const scenes: Scene[] = [
     user: {},
     async prepare(app) {
       await openProgress(app);
-      await pressButton(app, /^No recovery score/);
+      await app.pressButton(/^No recovery score/);
       await app.page.getByLabel('Hours of sleep').fill('30');
-      await pressButton(app, 'Save');
+      await app.pressButton('Save');
       await app.page.getByText('Enter a number from 0 to 20 h').waitFor();
     },
   },
@@ -139,7 +135,7 @@ export const scenes: Scene[] = [
     async prepare(app) {
       await app.navigate('HealthEntries');
       await app.page.getByRole('tab', {name: 'Height'}).click();
-      await pressButton(app, 'Add height');
+      await app.pressButton('Add height');
       await app.page.getByLabel('Feet').fill('5');
     },
   },

@@ -19,8 +19,8 @@ function openProgram(programId: string): Step {
   return app => app.navigate('ProgramDetail', {programId});
 }
 
-function pressButton(name: string | RegExp): Step {
-  return ({page}) => page.getByRole('button', {name, exact: true}).first().click();
+function createPressStep(name: string | RegExp): Step {
+  return app => app.pressButton(name);
 }
 
 function waitForText(text: string): Step {
@@ -82,7 +82,7 @@ export const scenes: Scene[] = [
     openSegment('mine'),
     goOffline,
     failStorageWrites,
-    pressButton('Do Upper body today'),
+    createPressStep('Do Upper body today'),
     waitForText("Couldn't save that"),
   ),
   createScene('mine-empty', {}, openSegment('mine'), waitForText('No workouts yet')),
@@ -97,29 +97,29 @@ export const scenes: Scene[] = [
     'mine-delete',
     UPPER_BODY,
     openSegment('mine'),
-    pressButton(/^More options for/),
-    pressButton('Delete'),
+    createPressStep(/^More options for/),
+    createPressStep('Delete'),
     waitForText('Delete Upper body?'),
   ),
   createScene(
     'custom-exercises-empty',
     UPPER_BODY,
     openSegment('mine'),
-    pressButton(/^My exercises/),
+    createPressStep(/^My exercises/),
     waitForText('No exercises of your own'),
   ),
   createScene(
     'schedule-weekdays',
     UPPER_BODY,
     openSegment('mine'),
-    pressButton('Schedule Upper body'),
+    createPressStep('Schedule Upper body'),
     waitForText('Save schedule'),
   ),
   createScene(
     'schedule-error',
     UPPER_BODY,
     openSegment('mine'),
-    pressButton('Schedule Upper body'),
+    createPressStep('Schedule Upper body'),
     async ({page}) => {
       await page.getByRole('tab', {name: 'On dates'}).click();
       await page.getByRole('checkbox', {name: 'Saturday 16 January'}).click();
@@ -135,14 +135,14 @@ export const scenes: Scene[] = [
     'editor-error',
     {},
     openNewEditor,
-    pressButton('Save workout'),
+    createPressStep('Save workout'),
     waitForText('Give your workout'),
   ),
   createScene(
     'editor-task',
     UPPER_BODY,
     openEditor,
-    pressButton(/^Bench press/),
+    createPressStep(/^Bench press/),
     waitForText('Keep this target'),
   ),
   createScene('editor-missing', {}, openEditor, waitForText('This workout is gone')),
@@ -162,7 +162,7 @@ export const scenes: Scene[] = [
     'routine-full',
     BEGINNER,
     openSegment('library'),
-    pressButton(/Best fit/),
+    createPressStep(/Best fit/),
     waitForText('Save a copy'),
   ),
   createScene(
@@ -198,14 +198,14 @@ export const scenes: Scene[] = [
     'program-enroll',
     createEnrolledSeed('strength_base'),
     openProgram('first_5k'),
-    pressButton('Enroll'),
+    createPressStep('Enroll'),
     waitForText('Start program'),
   ),
   createScene(
     'program-paused',
     createEnrolledSeed('strength_base'),
     openProgram('strength_base'),
-    pressButton('Pause program'),
+    createPressStep('Pause program'),
     waitForText('Resume program'),
   ),
   createScene('program-missing', {}, openProgram('removed'), waitForText('This program is gone')),

@@ -89,6 +89,11 @@ export class PreviewApp {
     });
   }
 
+  /** Presses the first button whose whole name is `name`, or matches it. */
+  async pressButton(name: string | RegExp): Promise<void> {
+    await this.page.getByRole('button', {name, exact: true}).first().click();
+  }
+
   async setOnline(isOnline: boolean): Promise<void> {
     await this.page.evaluate(
       value => window.tickset.services.connectivity.setOnline(value),
