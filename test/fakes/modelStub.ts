@@ -1,8 +1,7 @@
-import {once} from 'node:events';
-import type {AddressInfo} from 'node:net';
 import express from 'express';
 import {createCoachEngine} from '../../functions/src/coach/createCoachEngine';
 import {addCleanup} from '../support/cleanup';
+import {startLoopbackServer} from './loopbackServer';
 
 export type StubResponse = {content: string} | {status: number} | 'hang';
 
@@ -33,7 +32,7 @@ export function createPlanOutput({exerciseId = 'goblet_squat', sessionCount = 3,
  */
 export async function startModelStub(...responses: StubResponse[]) {
   const requests = [];
-  const server = express()
+  const app = express()
     .use(express.json({limit: '1mb'}))
     .post('/chat/completions', (request, response) => {
       const answer = responses[requests.length] ?? responses.at(-1);
@@ -43,15 +42,11 @@ export async function startModelStub(...responses: StubResponse[]) {
           .status(answer.status ?? 200)
           .json({choices: [{message: {content: answer.content}}]});
       }
-    })
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  addCleanup(() => {
-    server.closeAllConnections();
-    server.close();
-  });
+    });
+  const {baseUrl, close} = await startLoopbackServer(app);
+  addCleanup(close);
   const engine = createCoachEngine({
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/chat/completions`,
+    url: `${baseUrl}/chat/completions`,
     model: 'stub-model',
     apiKey: 'stub-key',
     timeoutMs: responses.includes('hang') ? 50 : undefined,

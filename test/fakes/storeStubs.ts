@@ -1,12 +1,11 @@
 import {generateKeyPairSync} from 'node:crypto';
-import {once} from 'node:events';
-import type {AddressInfo} from 'node:net';
 import express, {type Express} from 'express';
 import {jwtVerify, UnsecuredJWT} from 'jose';
 import {createAppStoreVerifier} from '../../functions/src/billing/appStoreVerifier';
 import {createPlayStoreVerifier} from '../../functions/src/billing/playStoreVerifier';
 import type {StoreVerifier} from '../../functions/src/billing/storeVerifier';
 import {MS_PER_DAY} from '../../src/domain/dates';
+import {startLoopbackServer} from './loopbackServer';
 
 const APP_ID = 'app.tickset';
 
@@ -41,14 +40,12 @@ async function startStub(
   createVerifier: (baseUrl: string, timeoutMs?: number) => StoreVerifier,
 ): Promise<StoreStub> {
   const app = express();
-  const server = app.listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const {baseUrl, close} = await startLoopbackServer(app);
   const stub: StoreStub = {
     subscriptions: new Map(),
     acknowledgedIds: [],
     createVerifier: timeoutMs => createVerifier(baseUrl, timeoutMs),
-    close: () => server.close().closeAllConnections(),
+    close,
   };
   app.use((_request, response, next) => {
     if (stub.failure === undefined) {
