@@ -20,6 +20,17 @@ test('a vertical drag that starts on a row completes and opens nothing', async (
   expect(await page.getByRole('checkbox', {checked: true}).count()).toBe(1);
 });
 
+test('a swipe skips a task without opening it', async () => {
+  const app = await openPreview();
+  await app.signInAsNewUser(FULL_BODY_SEED);
+  const {page} = app;
+
+  await app.swipe(page.getByRole('button', {name: /^Push-up/}), 'left');
+
+  await page.getByText('Push-up skipped').waitFor();
+  expect(await page.getByRole('button', {name: 'Put Push-up back'}).isVisible()).toBe(true);
+});
+
 test('two easy days by swipe raise Push-up to 3 × 11 while offline', async () => {
   const app = await openPreview();
   await app.signInAsNewUser();

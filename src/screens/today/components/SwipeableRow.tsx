@@ -1,6 +1,6 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedReaction,
@@ -26,7 +26,8 @@ interface SwipeableRowProps {
   isEnabled: boolean;
   onSwipeRight(): void;
   onSwipeLeft(): void;
-  children: ReactNode;
+  /** Disable the row's press while `isSwiping` is true, or the end of a swipe can trigger it. */
+  children(isSwiping: boolean): ReactNode;
 }
 
 /** Reveals "Done" on a swipe to the right and "Skip" on a swipe to the left. */
@@ -78,9 +79,7 @@ export function SwipeableRow({
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false} className="overflow-hidden rounded-row">
         {revealedAction && <RevealedAction action={revealedAction} />}
-        <Animated.View style={rowStyle}>{children}</Animated.View>
-        {/* Covers the controls of the row, so that the end of a swipe cannot press one. */}
-        {revealedAction && <View style={StyleSheet.absoluteFill} />}
+        <Animated.View style={rowStyle}>{children(revealedAction !== undefined)}</Animated.View>
       </View>
     </GestureDetector>
   );
