@@ -14,6 +14,7 @@ export function StatTiles({
         <View
           key={label}
           accessible
+          aria-label={`${value} ${label}`}
           className="min-w-[28%] grow items-center rounded-row bg-surface-inset px-2 py-2">
           <Text variant="cardTitle">{value}</Text>
           <Text variant="secondary">{label}</Text>

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {Text} from '../../../components/Text';
+import {StatTiles} from '../../../components/StatTiles';
 
 type FigureName = 'workouts' | 'sets' | 'exercises' | 'programs';
 
@@ -11,22 +10,9 @@ export function FigureRow({
   counts: readonly (readonly [FigureName, number])[];
 }): ReactElement {
   const {t} = useTranslation('importExport');
-  return (
-    <View className="flex-row flex-wrap gap-[7px]">
-      {counts.map(([name, count]) => {
-        const value = t('figures.value', {count});
-        const label = t(`figures.${name}`, {count});
-        return (
-          <View
-            key={name}
-            accessible
-            aria-label={`${value} ${label}`}
-            className="min-w-20 grow items-center rounded-row bg-surface-inset p-2">
-            <Text variant="headline">{value}</Text>
-            <Text variant="secondary">{label}</Text>
-          </View>
-        );
-      })}
-    </View>
-  );
+  const stats = counts.map(([name, count]) => ({
+    value: t('figures.value', {count}),
+    label: t(`figures.${name}`, {count}),
+  }));
+  return <StatTiles stats={stats} />;
 }
