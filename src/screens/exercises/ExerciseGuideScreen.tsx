@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {StepsCard} from '../../components/exercises/StepsCard';
 import {IconButton} from '../../components/IconButton';
 import {ChartLine, Pencil} from '../../components/icons';
 import {Screen} from '../../components/Screen';
@@ -10,7 +11,6 @@ import type {RootScreenProps} from '../../navigation/types';
 import {DemoCard} from './components/DemoCard';
 import {MissingExerciseCard} from './components/MissingExerciseCard';
 import {MusclesCard} from './components/MusclesCard';
-import {StepsCard} from './components/StepsCard';
 import {TipCard} from './components/TipCard';
 
 export function ExerciseGuideScreen({

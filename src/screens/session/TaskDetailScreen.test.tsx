@@ -22,6 +22,12 @@ function findAncestor(element, type) {
   return element === null || element.type === type ? element : findAncestor(element.parent, type);
 }
 
+test('shows the instructions of the exercise', async () => {
+  await renderSquat();
+
+  expect(screen.getByText('Drive back up and breathe out at the top.')).toBeOnTheScreen();
+});
+
 describe('logging sets', () => {
   test('keeps two of three ticked sets after the app is terminated', async () => {
     const app = await renderSquat();

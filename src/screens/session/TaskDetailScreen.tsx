@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StepsCard} from '../../components/exercises/StepsCard';
 import {Screen} from '../../components/Screen';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
 import type {PlanEntry} from '../../domain/dayPlan';
@@ -35,6 +36,7 @@ function TaskDetail({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {exercise} = entry;
   const startRest = useRestAfterSet(entries, entry);
   const logger = useSetLogger(entry, {finishesWithLastSet: false, onSetLogged: startRest});
   const [isIntervalOn, setIsIntervalOn] = useState(false);
@@ -60,6 +62,12 @@ function TaskDetail({
         logger={logger}
         intervals={{isOn: isIntervalOn, setIsOn: setIsIntervalOn}}
       />
+      {exercise && (
+        <StepsCard
+          exercise={exercise}
+          onEdit={() => navigation.navigate('CustomExerciseEditor', {exerciseId: exercise.id})}
+        />
+      )}
       {discardDialog}
     </Screen>
   );
