@@ -17,7 +17,8 @@ export function useWorkoutStats({
     minutes > 0 && {label: t('summary.duration'), value: t('summary.minutes', {minutes})},
     volume > 0 && {
       label: t('summary.volume'),
-      value: t('summary.volumeValue', {volume, unit: weightUnit}),
+      // i18next passes every option to Intl.NumberFormat, which rejects `unit: 'kg'`.
+      value: t('summary.volumeValue', {volume, weightUnit}),
     },
     {label: t('summary.sets'), value: String(setCount)},
   ].filter(stat => stat !== false);

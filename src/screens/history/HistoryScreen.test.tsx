@@ -31,6 +31,13 @@ test('shows only the selected day', async () => {
   expect(screen.queryByText('Push-up')).toBeNull();
 });
 
+test('groups the digits of a volume', async () => {
+  const target = {...SQUAT.target, weightKg: 100};
+  await renderRoute(createWorkoutSeed([], [{...SQUAT, target, daysAgo: 1}]), 'History');
+
+  expect(await screen.findByText(/1,500 kg/)).toBeOnTheScreen();
+});
+
 test('the streak and the target follow a deleted task', async () => {
   const app = await renderRoute(createSquatSeed(EASY_SQUATS), 'History');
   fireEvent.press(await screen.findByRole('checkbox', {name: 'Wednesday 6 January, trained'}));
