@@ -28,6 +28,11 @@ import {useIsTopSheet} from './SheetHost';
 import {Text} from './Text';
 
 const FADE_DURATION_MS = 160;
+/**
+ * Must be above 0. When the keyboard shrinks its container, the library ignores a move to position
+ * 0, which would leave the lower part of a tall sheet under the keyboard.
+ */
+const TOP_GAP = 8;
 const TALL_SNAP_POINTS = ['88%'];
 
 interface SheetProps {
@@ -75,6 +80,7 @@ function OpenSheet({
   const isTopSheet = useIsTopSheet();
   const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
+  const [availableHeight, setAvailableHeight] = useState<number>();
 
   function requestClose(): void {
     if (hasUnsavedChanges) {
@@ -125,12 +131,16 @@ function OpenSheet({
         style={StyleSheet.absoluteFill}
       />
       <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" className="flex-1">
-        <View pointerEvents="box-none" className="flex-1">
+        <View
+          pointerEvents="box-none"
+          className="flex-1"
+          onLayout={event => setAvailableHeight(event.nativeEvent.layout.height - insets.top)}>
           <BottomSheet
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
-            topInset={insets.top + 8}
+            topInset={insets.top}
+            maxDynamicContentSize={availableHeight && availableHeight - TOP_GAP}
             snapPoints={size === 'tall' ? TALL_SNAP_POINTS : undefined}
             enableDynamicSizing={size === 'content'}
             enableContentPanningGesture={size === 'content'}
@@ -139,7 +149,10 @@ function OpenSheet({
             backgroundStyle={[styles.background, {backgroundColor: colors.surface}]}
             handleComponent={SheetHandle}>
             {size === 'tall' ? (
-              content
+              // Absolute, so that a list cannot size its container and render every row.
+              <View className="flex-1">
+                <View style={StyleSheet.absoluteFill}>{content}</View>
+              </View>
             ) : (
               <BottomSheetScrollView keyboardShouldPersistTaps="handled">
                 {content}

@@ -55,3 +55,14 @@ test('two easy days by swipe raise Push-up to 3 × 11 while offline', async () =
     /3 × 11\s+\+1 rep/,
   );
 });
+
+test('Add Task renders only the first rows of the catalog', async () => {
+  const app = await openPreview();
+  await app.signInAsNewUser();
+  const {page} = app;
+
+  await page.getByRole('button', {name: 'Add Task', exact: true}).click();
+  await page.getByRole('button', {name: /^Push-up 3 ×/}).waitFor();
+
+  expect(await page.getByRole('dialog').getByRole('button').count()).toBeLessThan(120);
+});
