@@ -28,6 +28,7 @@ export function Banner({message, title, tone = 'accent', icon, action}: BannerPr
         )}
         <Text
           variant="bodySmall"
+          className="max-w-full"
           color={color}
           role={isProblem ? 'alert' : undefined}
           aria-live="polite">

@@ -5,6 +5,7 @@ import {Chip, ChipRow} from '../../../components/Chip';
 import {IconButton} from '../../../components/IconButton';
 import {Bell, BellOff, Copy, Plus} from '../../../components/icons';
 import {Text} from '../../../components/Text';
+import {useIsTextLarge} from '../../../components/useIsTextLarge';
 import type {WEEKDAY_ORDER} from '../../../domain/dates';
 import {formatTime} from '../../../i18n/formatTime';
 import type {NotificationSlot} from '../../../models/notificationSlot';
@@ -30,13 +31,15 @@ export function WeekdayReminders({
   onCopy,
 }: WeekdayRemindersProps): ReactElement {
   const {t} = useTranslation(['profile', 'common']);
+  const isTextLarge = useIsTextLarge();
   const weekdayName = t(`common:weekdays.long.${weekday}`);
   return (
-    <View className="flex-row items-center gap-1.5 rounded-row bg-surface-inset py-1.5 pl-3 pr-1">
+    <View
+      className={`gap-1.5 rounded-row bg-surface-inset py-1.5 pl-3 pr-1 ${isTextLarge ? '' : 'flex-row items-center'}`}>
       <Text variant="rowTitle" aria-label={weekdayName} className="min-w-10">
         {t(`common:weekdays.short.${weekday}`)}
       </Text>
-      <View className="flex-1">
+      <View className={isTextLarge ? '' : 'flex-1'}>
         {slots.length === 0 && <Text variant="secondary">{t('reminders.none')}</Text>}
         <ChipRow isWrapping>
           {slots.map(slot => {
@@ -58,7 +61,7 @@ export function WeekdayReminders({
           })}
         </ChipRow>
       </View>
-      <View className="flex-row">
+      <View className="flex-row justify-end">
         {slots.length > 0 && (
           <IconButton
             icon={Copy}

@@ -48,7 +48,7 @@ export const SetRowView = memo(function SetRowContent({
 
   return (
     <View className={`rounded-row ${isLogged ? 'bg-success-tint' : ''}`}>
-      <View className="min-h-[52px] flex-row items-center gap-1">
+      <View className="min-h-[50px] flex-row items-center gap-1">
         <Pressable
           role="button"
           aria-label={t('sets.options', {name})}

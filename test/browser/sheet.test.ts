@@ -1,0 +1,27 @@
+import {expect, test} from '@jest/globals';
+import {FULL_BODY_SEED} from '../support/trainingSeeds';
+import {REGULAR_PHONE} from './support/phoneSizes';
+import {setUpBrowser} from './support/setUpBrowser';
+
+/** Lower than the task menu, as the space above a keyboard can be. */
+const REDUCED_HEIGHT = 300;
+
+const openPreview = setUpBrowser();
+
+test('a sheet moves up when the space for it becomes lower than its content', async () => {
+  const app = await openPreview();
+  await app.signInAsNewUser(FULL_BODY_SEED);
+  await app.page.getByRole('button', {name: /^Back squat/}).click();
+  await app.page.getByRole('button', {name: 'More'}).click();
+  const closeButton = app.page.getByRole('dialog').getByRole('button', {name: 'Close'});
+  // Waits until the opening animation has ended.
+  await closeButton.hover();
+
+  await app.setPhoneSize({...REGULAR_PHONE, height: REDUCED_HEIGHT});
+
+  await app.page.waitForFunction(
+    ([button, maxTop]) => button!.getBoundingClientRect().top < maxTop,
+    [await closeButton.elementHandle(), REDUCED_HEIGHT / 2] as const,
+  );
+  expect((await closeButton.boundingBox())!.y).toBeGreaterThan(REGULAR_PHONE.insets.top);
+});
