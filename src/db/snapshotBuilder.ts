@@ -23,9 +23,9 @@ export function createSnapshotBuilder(
   let snapshot = {weeks: {}, corruptPartitionKeys: []} as unknown as StoreSnapshot;
 
   function listLiveRecords(collection: ResidentCollection): AnyRecord[] {
-    return listShardIds(collection)
-      .flatMap(partitionId => partitions.loaded.get(partitionId)?.records ?? [])
-      .filter(record => !record.deleted);
+    const shards = listShardIds(collection).map(id => partitions.loaded.get(id)?.records ?? []);
+    // `concat` copies whole arrays, which makes it several times faster than `flat`.
+    return ([] as AnyRecord[]).concat(...shards).filter(record => !record.deleted);
   }
 
   return fields => {
