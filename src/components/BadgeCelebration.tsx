@@ -45,7 +45,7 @@ export function BadgeCelebration(): ReactElement | null {
       exiting={FadeOutUp}
       style={[styles.overlay, {top: insets.top + HEADER_CLEARANCE}]}>
       <View
-        className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-2"
+        className="flex-row items-center gap-3 rounded-card border-2 border-accent bg-accent-tint p-2"
         style={{boxShadow: FLOATING_SHADOW}}>
         <CelebrationIcon icon={Award} />
         <View className="flex-1">

@@ -40,7 +40,7 @@ export function Stepper({
           isDisabled={value <= min}
           onPress={() => onChange(Math.max(min, value - step))}
         />
-        <Text variant="rowTitle" aria-live="polite" className="min-w-16 text-center">
+        <Text variant="rowTitle" aria-live="polite" className="min-w-16 px-1 text-center">
           {valueText}
         </Text>
         <IconButton
