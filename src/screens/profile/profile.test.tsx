@@ -3,6 +3,7 @@ import type {UserSeed} from '../../../dev/seed/seedUser';
 import {pressButton} from '../../../test/support/interactions';
 import {renderOfflineApp} from '../../../test/support/renderApp';
 import type {TestApp} from '../../../test/support/TestApp';
+import {parsePartition} from '../../db/partitionFormat';
 
 async function renderProfile(seed?: UserSeed) {
   const app = await renderOfflineApp(seed);
@@ -14,8 +15,9 @@ function waitForRoute(app: TestApp, routeName: string) {
   return waitFor(() => expect(app.getRouteName()).toBe(routeName));
 }
 
-function readStoredText({device}: TestApp) {
-  return [...device.storage.entries.values()].join('\n');
+function readStoredRecordsJson({device}: TestApp) {
+  const partitions = [...device.storage.entries.values()].map(parsePartition);
+  return JSON.stringify(partitions.flatMap(partition => partition?.records ?? []));
 }
 
 describe('rows', () => {
@@ -117,7 +119,7 @@ test('accepts a bar weight with a decimal comma', async () => {
   fireEvent.changeText(await screen.findByLabelText('Bar weight'), '17,5');
   await pressButton('Save');
 
-  await waitFor(() => expect(readStoredText(app)).toContain('"barWeightKg":17.5'));
+  await waitFor(() => expect(readStoredRecordsJson(app)).toContain('"barWeightKg":17.5'));
 });
 
 describe('goals', () => {
@@ -179,7 +181,7 @@ describe('goals', () => {
     await pressButton('Save goal');
 
     await waitForRoute(app, 'Profile');
-    expect(readStoredText(app)).toMatch(/"targetValue":100[,}]/);
+    expect(readStoredRecordsJson(app)).toMatch(/"targetValue":100[,}]/);
   });
 });
 
