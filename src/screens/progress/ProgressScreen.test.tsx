@@ -55,6 +55,7 @@ describe('training', () => {
     fireEvent.press(await screen.findByRole('radio', {name: /Push-up/}));
 
     expect(await findChart(/^Push-up chart\. One value: 10 reps/)).toBeOnTheScreen();
+    expect(screen.getByText('reps, best set last time')).toBeOnTheScreen();
   });
 
   test('shows the weeks on plan, the sets per muscle and each badge with its date or progress', async () => {
