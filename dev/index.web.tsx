@@ -10,6 +10,7 @@ import {PreviewPermissions} from './panel/PreviewPermissions';
 import {createPreviewServices} from './previewServices';
 import {isFirstDownloadDone} from './seed/firstDownload';
 import {blockRequestsWhileOffline} from './standIns/connectivity';
+import {blockClicksAfterDrag} from './standIns/dragClicks';
 import {createFontScaleStandIn} from './standIns/fontScale';
 
 // `?panel=hidden` hides the panel, and `?today=2027-01-11` fixes the date.
@@ -19,6 +20,7 @@ const ports = getServicePorts(Number(window.location.port) - METRO_PORT);
 const services = createPreviewServices(ports, query.get('today') ?? undefined);
 const navigationRef = createNavigationContainerRef<RootStackParamList>();
 blockRequestsWhileOffline(services.connectivity, listEmulatorOrigins(ports));
+blockClicksAfterDrag();
 
 window.tickset = {
   services,

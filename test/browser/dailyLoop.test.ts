@@ -39,6 +39,7 @@ test('two easy days by swipe raise Push-up to 3 × 11 while offline', async () =
     await page.getByRole('button', {name: 'Add Task', exact: true}).click();
     await page.getByRole('button', {name: /^Push-up 3 ×/}).click();
     await page.getByRole('checkbox', {name: 'Complete Push-up'}).waitFor();
+    await page.getByRole('dialog').waitFor({state: 'detached'});
   }
 
   for (let dayIndex = 0; dayIndex < 2; dayIndex++) {

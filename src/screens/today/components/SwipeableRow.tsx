@@ -26,8 +26,7 @@ interface SwipeableRowProps {
   isEnabled: boolean;
   onSwipeRight(): void;
   onSwipeLeft(): void;
-  /** Disable the row's press while `isSwiping` is true, or the end of a swipe can trigger it. */
-  children(isSwiping: boolean): ReactNode;
+  children: ReactNode;
 }
 
 /** Reveals "Done" on a swipe to the right and "Skip" on a swipe to the left. */
@@ -79,7 +78,7 @@ export function SwipeableRow({
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false} className="overflow-hidden rounded-row">
         {revealedAction && <RevealedAction action={revealedAction} />}
-        <Animated.View style={rowStyle}>{children(revealedAction !== undefined)}</Animated.View>
+        <Animated.View style={rowStyle}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );

@@ -72,47 +72,44 @@ export const TaskRow = memo(function TaskRowView({
         isEnabled={isActionable}
         onSwipeRight={requestCompletion}
         onSwipeLeft={() => skipTask(task)}>
-        {isSwiping => (
-          <View className="rounded-row bg-surface-inset">
-            <View className="flex-row items-center pr-1.5">
-              <Pressable
-                role="button"
-                disabled={isSwiping}
-                accessibilityActions={actions.map(action => ({
-                  name: action.name,
-                  label: action.label,
-                }))}
-                onAccessibilityAction={({nativeEvent}) =>
-                  actions.find(action => action.name === nativeEvent.actionName)?.perform()
-                }
-                onPress={isPreview ? openMenu : openDetail}
-                onLongPress={openMenu}
-                className={`min-h-[62px] flex-1 flex-row items-center gap-2.5 p-1.5 active:opacity-60 ${isTextLarge ? 'pl-3.5' : ''}`}>
-                {!isTextLarge && <ExerciseThumbnail exerciseId={task.exerciseId} />}
-                <TaskRowText entry={entry} />
-              </Pressable>
-              {task.status === 'skipped' && (
-                <IconButton
-                  icon={Undo2}
-                  shape="small"
-                  variant="surface"
-                  accessibilityLabel={t('task.restore', {name})}
-                  onPress={() => reopenTask(task)}
-                />
-              )}
-              {task.status !== 'skipped' && !isPreview && (
-                <Checkbox
-                  isChecked={task.status === 'done'}
-                  accessibilityLabel={t('task.complete', {name})}
-                  onChange={isChecked => (isChecked ? requestCompletion() : reopenTask(task))}
-                />
-              )}
-            </View>
-            {showsEffort && (
-              <EffortRow effort={task.effort} onChange={effort => rateTask(task, effort)} />
+        <View className="rounded-row bg-surface-inset">
+          <View className="flex-row items-center pr-1.5">
+            <Pressable
+              role="button"
+              accessibilityActions={actions.map(action => ({
+                name: action.name,
+                label: action.label,
+              }))}
+              onAccessibilityAction={({nativeEvent}) =>
+                actions.find(action => action.name === nativeEvent.actionName)?.perform()
+              }
+              onPress={isPreview ? openMenu : openDetail}
+              onLongPress={openMenu}
+              className={`min-h-[62px] flex-1 flex-row items-center gap-2.5 p-1.5 active:opacity-60 ${isTextLarge ? 'pl-3.5' : ''}`}>
+              {!isTextLarge && <ExerciseThumbnail exerciseId={task.exerciseId} />}
+              <TaskRowText entry={entry} />
+            </Pressable>
+            {task.status === 'skipped' && (
+              <IconButton
+                icon={Undo2}
+                shape="small"
+                variant="surface"
+                accessibilityLabel={t('task.restore', {name})}
+                onPress={() => reopenTask(task)}
+              />
+            )}
+            {task.status !== 'skipped' && !isPreview && (
+              <Checkbox
+                isChecked={task.status === 'done'}
+                accessibilityLabel={t('task.complete', {name})}
+                onChange={isChecked => (isChecked ? requestCompletion() : reopenTask(task))}
+              />
             )}
           </View>
-        )}
+          {showsEffort && (
+            <EffortRow effort={task.effort} onChange={effort => rateTask(task, effort)} />
+          )}
+        </View>
       </SwipeableRow>
       {menuState !== 'unmounted' && (
         <TaskMenu
