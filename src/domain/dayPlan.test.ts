@@ -91,6 +91,18 @@ test('keeps a logged task and its workout name after the workout is deleted', ()
   expect(groups).toMatchObject([{name: 'Full body', entries: [{task, workoutTaskId: null}]}]);
 });
 
+test('hides a stored task that was never started after its workout is deleted', () => {
+  const [{task}] = getEntries(scheduledWorkout);
+
+  expect(getEntries({tasks: [task]})).toEqual([]);
+});
+
+test('keeps an untouched task of a past day after its workout is deleted', () => {
+  const [{task}] = getEntries(scheduledWorkout, '2027-01-05');
+
+  expect(getEntries({tasks: [task]}, '2027-01-05')).toHaveLength(1);
+});
+
 test('lists workouts before the manually added tasks', () => {
   const {groups} = getDayPlan(
     TEST_DATE,

@@ -79,11 +79,28 @@ export function getDayPlan(date: string, context: PlanContext): DayPlan {
 
 /** Returns the stored and the scheduled tasks of `date`, without adjusting their targets. */
 export function getDayTasks(date: string, context: PlanContext): DailyTask[] {
-  const storedTasks = getStoredTasks(context.data, date).filter(task => !task.deleted);
+  const storedTasks = getStoredTasks(context.data, date).filter(task => isListed(task, context));
   const derivedTasks = getScheduledWorkouts(date, context).flatMap(scheduled =>
     deriveTasks(scheduled, date, context),
   );
   return [...storedTasks, ...derivedTasks];
+}
+
+/**
+ * Returns false for a tombstone, and for a current or future task that was never started and whose
+ * workout task or program has ended. It is hidden and not deleted, since another device may log it.
+ */
+export function isListed(task: DailyTask, {data, today}: PlanContext): boolean {
+  const isUnstarted = task.status === 'planned' && task.startedAt === undefined;
+  if (task.deleted || !isUnstarted || task.date < today || !task.workoutTaskId) {
+    return !task.deleted;
+  }
+  const state = data.enrollments.find(({id}) => id === task.enrollmentId)?.state;
+  return (
+    state !== 'paused' &&
+    state !== 'abandoned' &&
+    data.workoutTasks.some(({id}) => id === task.workoutTaskId)
+  );
 }
 
 export function getGroupId({workoutId, workoutName}: DailyTask): string {

@@ -2,6 +2,7 @@ import type {DailyTask} from '../models/dailyTask';
 import {formatLocalDate, MS_PER_HOUR} from './dates';
 import {
   getPlanEntries,
+  isListed,
   type DayPlan,
   type PlanContext,
   type PlanEntry,
@@ -45,7 +46,8 @@ export function getDayState(date: string, context: PlanContext): DayState {
     return 'done';
   }
   const hasTasks =
-    storedTasks.some(task => !task.deleted) || getScheduledWorkouts(date, context).length > 0;
+    storedTasks.some(task => isListed(task, context)) ||
+    getScheduledWorkouts(date, context).length > 0;
   return hasTasks ? 'planned' : 'empty';
 }
 
