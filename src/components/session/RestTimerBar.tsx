@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useRestTimer, type RestPeriod} from '../../hooks/session/useRestTimer';
 import {useSecondsLeft} from '../../hooks/session/useSecondsLeft';
-import {formatClockTime} from '../../i18n/formatClockTime';
+import {formatTimerSeconds} from '../../i18n/formatTimerSeconds';
 import {TABULAR_NUMBERS} from '../../themes/typography';
 import {Button} from '../Button';
 import {Icon} from '../Icon';
@@ -49,7 +49,7 @@ export function RestTimerBar(): ReactElement | null {
 function RestCountdown({period: {startedAt, endsAt}}: {period: RestPeriod}): ReactElement {
   const {t} = useTranslation('session');
   const secondsLeft = useSecondsLeft(endsAt);
-  const time = formatClockTime(secondsLeft);
+  const time = formatTimerSeconds(secondsLeft);
   return (
     <View className="min-w-[92px] flex-1 flex-row items-center gap-2">
       <ProgressRing

@@ -2,7 +2,7 @@ import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/dat
 import type {ReactElement} from 'react';
 import {Platform, Pressable, Text} from 'react-native';
 import {uses24HourClock} from 'react-native-localize';
-import {formatTime} from '../../i18n/formatTime';
+import {formatTimeOfDay} from '../../i18n/formatTimeOfDay';
 import {TEXT_STYLES} from '../../themes/typography';
 import {useTheme} from '../../themes/useTheme';
 import type {TimePickerProps} from '../services';
@@ -39,7 +39,7 @@ export function NativeTimePicker({
   }
 
   // Android's picker is a dialog with no inline view.
-  const timeText = formatTime(time);
+  const timeText = formatTimeOfDay(time);
   return (
     <Pressable
       role="button"

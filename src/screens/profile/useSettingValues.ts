@@ -4,7 +4,7 @@ import {useHealthConnection} from '../../hooks/health/useHealthConnection';
 import {useNotificationPermission} from '../../hooks/reminders/useNotificationPermission';
 import {useProfile} from '../../hooks/store/useProfile';
 import {useStoreSelector} from '../../hooks/store/useStoreSelector';
-import {formatTime} from '../../i18n/formatTime';
+import {formatTimeOfDay} from '../../i18n/formatTimeOfDay';
 import {useTheme} from '../../themes/useTheme';
 
 type SettingName = 'training' | 'reminders' | 'health' | 'subscription' | 'appearance';
@@ -24,7 +24,7 @@ function useReminderSummary(): string {
     return t(isQuiet ? 'reminders.quiet' : 'reminders.inactive');
   }
   return otherTimes.length === 0
-    ? formatTime(firstTime)
+    ? formatTimeOfDay(firstTime)
     : t('reminders.weeklyCount', {count: enabledSlots.length});
 }
 

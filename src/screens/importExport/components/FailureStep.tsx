@@ -5,7 +5,7 @@ import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
 import {CircleAlert} from '../../../components/icons';
 import type {TransferFailure} from '../../../hooks/importExport/useTransferRunner';
-import {StepScreen} from './StepScreen';
+import {TransferStepScreen} from './TransferStepScreen';
 
 interface FailureStepProps {
   failure: TransferFailure;
@@ -20,7 +20,7 @@ export function FailureStep({failure, onDismiss}: FailureStepProps): ReactElemen
     : t(`failure.stage.${stage}`);
 
   return (
-    <StepScreen title={t('title')} onBack={onDismiss}>
+    <TransferStepScreen title={t('title')} onBack={onDismiss}>
       <Card role="alert">
         <EmptyState
           tone="danger"
@@ -30,6 +30,6 @@ export function FailureStep({failure, onDismiss}: FailureStepProps): ReactElemen
           <Button label={t('failure.dismiss')} variant="tinted" onPress={onDismiss} />
         </EmptyState>
       </Card>
-    </StepScreen>
+    </TransferStepScreen>
   );
 }

@@ -7,7 +7,7 @@ import {EmptyState} from '../../../components/EmptyState';
 import {CircleCheck} from '../../../components/icons';
 import type {ImportLogEntry} from '../../../models/importLog';
 import {FigureRow} from './FigureRow';
-import {StepScreen} from './StepScreen';
+import {TransferStepScreen} from './TransferStepScreen';
 import {UndoImportButton} from './UndoImportButton';
 
 interface ImportDoneStepProps {
@@ -31,7 +31,7 @@ export function ImportDoneStep({entry, onUndo, onClose}: ImportDoneStepProps): R
   }
 
   return (
-    <StepScreen
+    <TransferStepScreen
       title={t('title')}
       onBack={onClose}
       footer={<Button label={t('common:actions.done')} onPress={onClose} />}>
@@ -53,6 +53,6 @@ export function ImportDoneStep({entry, onUndo, onClose}: ImportDoneStepProps): R
           <UndoImportButton entry={entry} size="medium" onUndo={undoAndClose} />
         </EmptyState>
       </Card>
-    </StepScreen>
+    </TransferStepScreen>
   );
 }

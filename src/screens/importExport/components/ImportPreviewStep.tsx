@@ -10,7 +10,7 @@ import type {Exercise} from '../../../models/exercise';
 import {ImportSummaryCard} from './ImportSummaryCard';
 import {MatchCard} from './MatchCard';
 import {RejectedRowsCard} from './RejectedRowsCard';
-import {StepScreen} from './StepScreen';
+import {TransferStepScreen} from './TransferStepScreen';
 
 interface ImportPreviewStepProps {
   draft: ImportDraft;
@@ -55,7 +55,7 @@ export function ImportPreviewStep({
       <Button label={t('common:actions.done')} onPress={onClose} />
     );
   return (
-    <StepScreen
+    <TransferStepScreen
       title={t('preview.title')}
       footer={footer}
       onBack={hasCorrections ? () => setIsDiscarding(true) : onClose}>
@@ -83,6 +83,6 @@ export function ImportPreviewStep({
         onDiscard={onClose}
         onCancel={() => setIsDiscarding(false)}
       />
-    </StepScreen>
+    </TransferStepScreen>
   );
 }

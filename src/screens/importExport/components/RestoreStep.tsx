@@ -9,7 +9,7 @@ import type {Backup} from '../../../domain/import/backup';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {DetailLine} from './DetailLine';
 import {FigureRow} from './FigureRow';
-import {StepScreen} from './StepScreen';
+import {TransferStepScreen} from './TransferStepScreen';
 
 interface RestoreStepProps {
   backup: Backup;
@@ -25,7 +25,7 @@ export function RestoreStep({backup, onRestore, onBack}: RestoreStepProps): Reac
   const setCount = dailyTasks.reduce((count, {setLogs}) => count + setLogs.length, 0);
 
   return (
-    <StepScreen
+    <TransferStepScreen
       title={t('restore.title')}
       onBack={onBack}
       footer={<Button label={t('restore.confirm')} onPress={onRestore} />}>
@@ -42,6 +42,6 @@ export function RestoreStep({backup, onRestore, onBack}: RestoreStepProps): Reac
         <DetailLine icon={ShieldCheck} text={t('restore.effects.keeps')} />
         <DetailLine icon={UserRound} text={t('restore.effects.replaces')} />
       </Card>
-    </StepScreen>
+    </TransferStepScreen>
   );
 }

@@ -9,7 +9,7 @@ import {RadioRow} from '../../../components/RadioRow';
 import type {ParsedExport} from '../../../domain/import/parsedExport';
 import {findUnitExample} from '../../../domain/import/unitExample';
 import {UNIT_SYSTEMS, type UnitSystem} from '../../../models/profile';
-import {StepScreen} from './StepScreen';
+import {TransferStepScreen} from './TransferStepScreen';
 
 interface UnitStepProps {
   /** Parsed with metric as the default unit system. */
@@ -25,7 +25,7 @@ export function UnitStep({parsedExport, onSelect, onBack}: UnitStepProps): React
   const example = findUnitExample(parsedExport.workouts);
 
   return (
-    <StepScreen
+    <TransferStepScreen
       title={t('preview.title')}
       onBack={onBack}
       footer={
@@ -53,6 +53,6 @@ export function UnitStep({parsedExport, onSelect, onBack}: UnitStepProps): React
           ))}
         </View>
       </Card>
-    </StepScreen>
+    </TransferStepScreen>
   );
 }

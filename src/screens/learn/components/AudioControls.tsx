@@ -7,7 +7,7 @@ import {IconButton} from '../../../components/IconButton';
 import {RotateCcw, RotateCw} from '../../../components/icons';
 import {Text} from '../../../components/Text';
 import {useAudioPlayer} from '../../../hooks/learn/AudioPlayerContext';
-import {formatClockTime} from '../../../i18n/formatClockTime';
+import {formatTimerSeconds} from '../../../i18n/formatTimerSeconds';
 import type {Article} from '../../../models/article';
 import {FLOATING_SHADOW} from '../../../themes/palettes';
 import {useTheme} from '../../../themes/useTheme';
@@ -71,7 +71,7 @@ function Scrubber({positionSeconds, durationSeconds, onSeek}: ScrubberProps): Re
   return (
     <View className="flex-row items-center gap-2">
       <Text variant="secondary" maxFontSizeMultiplier={1.4} style={styles.time}>
-        {formatClockTime(shownSeconds)}
+        {formatTimerSeconds(shownSeconds)}
       </Text>
       <Slider
         accessibilityLabel={t('player.position')}
@@ -93,7 +93,7 @@ function Scrubber({positionSeconds, durationSeconds, onSeek}: ScrubberProps): Re
         style={styles.slider}
       />
       <Text variant="secondary" maxFontSizeMultiplier={1.4} style={styles.time}>
-        {formatClockTime(durationSeconds)}
+        {formatTimerSeconds(durationSeconds)}
       </Text>
     </View>
   );

@@ -7,7 +7,7 @@ import {IconButton} from '../../../components/IconButton';
 import {X} from '../../../components/icons';
 import {Text} from '../../../components/Text';
 import {useAudioPlayer} from '../../../hooks/learn/AudioPlayerContext';
-import {formatClockTime} from '../../../i18n/formatClockTime';
+import {formatTimerSeconds} from '../../../i18n/formatTimerSeconds';
 import type {RootStackParamList} from '../../../navigation/types';
 import {FLOATING_SHADOW} from '../../../themes/palettes';
 import {PlaybackCaption} from './PlaybackCaption';
@@ -42,8 +42,8 @@ export function MiniPlayer(): ReactElement | null {
         <PlaybackCaption
           status={status}
           text={t('player.progress', {
-            position: formatClockTime(positionSeconds),
-            duration: formatClockTime(article.audioSeconds),
+            position: formatTimerSeconds(positionSeconds),
+            duration: formatTimerSeconds(article.audioSeconds),
           })}
         />
       </Pressable>

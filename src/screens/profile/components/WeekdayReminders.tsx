@@ -7,7 +7,7 @@ import {Bell, BellOff, Copy, Plus} from '../../../components/icons';
 import {Text} from '../../../components/Text';
 import {useIsTextLarge} from '../../../components/useIsTextLarge';
 import type {WEEKDAY_ORDER} from '../../../domain/dates';
-import {formatTime} from '../../../i18n/formatTime';
+import {formatTimeOfDay} from '../../../i18n/formatTimeOfDay';
 import type {NotificationSlot} from '../../../models/notificationSlot';
 
 export type Weekday = (typeof WEEKDAY_ORDER)[number];
@@ -44,7 +44,7 @@ export function WeekdayReminders({
         <ChipRow isWrapping>
           {slots.map(slot => {
             const isActive = slot.enabled && !isInactive;
-            const time = formatTime(slot.time);
+            const time = formatTimeOfDay(slot.time);
             return (
               <Chip
                 key={slot.id}

@@ -11,7 +11,7 @@ import {Text} from '../../../components/Text';
 import {useCountdown} from '../../../hooks/session/useCountdown';
 import {useRestTimer} from '../../../hooks/session/useRestTimer';
 import {useSecondsLeft} from '../../../hooks/session/useSecondsLeft';
-import {formatClockTime} from '../../../i18n/formatClockTime';
+import {formatTimerSeconds} from '../../../i18n/formatTimerSeconds';
 import {playHaptic} from '../../../lib/haptics';
 
 /** While `isOn`, each timed set starts by itself when the rest before it ends. */
@@ -104,7 +104,7 @@ function CountdownFace({
   caption: string;
 }): ReactElement {
   const {t} = useTranslation('session');
-  const time = formatClockTime(secondsLeft);
+  const time = formatTimerSeconds(secondsLeft);
   return (
     <>
       <ProgressRing

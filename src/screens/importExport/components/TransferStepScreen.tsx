@@ -10,7 +10,7 @@ interface StepScreenProps {
   children: ReactNode;
 }
 
-export function StepScreen(props: StepScreenProps): ReactElement {
+export function TransferStepScreen(props: StepScreenProps): ReactElement {
   usePreventRemove(true, props.onBack);
   return <Screen {...props} />;
 }
