@@ -50,14 +50,12 @@ export function useProfileSetup(): ProfileSetup {
   function saveProfile(): Promise<boolean> {
     return writeRecords(({uid}) => ({
       // Derived ids keep a repeated save from duplicating the goals.
-      goals: goalsForm
-        .getValues('goalTypes')
-        .map(type => ({
-          id: createDerivedId(uid, 'setupGoal', type),
-          type,
-          startDate: clock.getToday(),
-          active: true,
-        })),
+      goals: goalsForm.getValues('goalTypes').map(type => ({
+        id: createDerivedId(uid, 'setupGoal', type),
+        type,
+        startDate: clock.getToday(),
+        active: true,
+      })),
       profiles: [
         {
           id: uid,
