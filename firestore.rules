@@ -191,7 +191,7 @@ service cloud.firestore {
 
     function isEnrollment(data) {
       return hasRecordKeys(data, ['programId', 'title', 'state', 'startDate', 'resumeDate',
-          'trainingDays', 'sessionsPerWeek', 'workoutIds'])
+          'trainingDays', 'sessionsPerWeek', 'workoutIndexes'])
         && isId(data.programId)
         && isName(data.title)
         && data.state in ['active', 'paused', 'completed', 'abandoned']
@@ -199,8 +199,9 @@ service cloud.firestore {
         && isDate(data.get('resumeDate', data.startDate))
         && isWeekdayList(data.trainingDays)
         && isIntBetween(data.sessionsPerWeek, 1, 7)
-        && isList(data.workoutIds, 364)
-        && isText(data.workoutIds.join(''), 364 * 128);
+        && isList(data.workoutIndexes, 364)
+        && data.workoutIndexes.join('').matches('[0-9]+')
+        && isText(data.workoutIndexes.join(''), 364 * 3);
     }
 
     function isDailyTask(data) {

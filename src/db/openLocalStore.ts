@@ -3,14 +3,16 @@ import type {Clock} from '../lib/clock';
 import {createObservable} from '../lib/observable';
 import {createSerialQueue, type Enqueue} from '../lib/serialQueue';
 import type {KeyValueStorage} from '../lib/storage';
+import {forEachChunk} from './chunks';
 import {createLocalEdit, insertIfAbsent} from './partitionEdits';
 import {
   getWeekPartitionId,
+  isSessionPartition,
   listShardIds,
   RESIDENT_COLLECTIONS,
   type PartitionId,
 } from './partitions';
-import {createPartitionStorage} from './partitionStorage';
+import {createPartitionStorage, PARTITION_CHUNK_SIZE} from './partitionStorage';
 import {createPendingIndex} from './pendingIndex';
 import {createRecordWriter} from './recordWriter';
 import {createSnapshotBuilder} from './snapshotBuilder';
@@ -119,8 +121,7 @@ export async function openLocalStore({
     onSave: (partitionId, partition) => pendingCounts.set(partitionId, partition.pendingIds.length),
   });
 
-  async function loadWeeks(weekStarts: readonly string[]): Promise<void> {
-    const partitionIds = weekStarts.map(getWeekPartitionId);
+  async function loadOrReject(partitionIds: readonly PartitionId[]): Promise<void> {
     await partitions.load(partitionIds);
     const corruptId = partitionIds.find(id => partitions.corruptIds.has(id));
     if (corruptId) {
@@ -147,7 +148,12 @@ export async function openLocalStore({
       enqueue(async () =>
         writer.writeLocal(await validateChanges(uid, {dailyTasks}), insertIfAbsent),
       ),
-    loadWeeks: weekStarts => enqueue(() => loadWeeks(weekStarts)),
+    loadWeeks: weekStarts => enqueue(() => loadOrReject(weekStarts.map(getWeekPartitionId))),
+    loadAllSessions: () =>
+      enqueue(async () => {
+        const partitionIds = (await partitions.listIds()).filter(isSessionPartition);
+        await forEachChunk(partitionIds, PARTITION_CHUNK_SIZE, loadOrReject);
+      }),
     listWeeks: () => enqueue(() => listStoredWeeks(partitions)),
     readTasks: range => readStoredTasks(partitions, enqueue, range),
     async waitForSummary() {

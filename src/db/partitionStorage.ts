@@ -1,6 +1,6 @@
 import type {KeyValueStorage} from '../lib/storage';
 import {parsePartition} from './partitionFormat';
-import {EMPTY_PARTITION, type Partition, type PartitionId} from './partitions';
+import {EMPTY_PARTITION, listDependencyIds, type Partition, type PartitionId} from './partitions';
 import {getUserKey} from './storageKeys';
 
 /** The number of partitions that are processed without yielding to the event loop. */
@@ -14,7 +14,7 @@ export interface PartitionStorage {
   readonly loaded: PartitionMap;
   readonly corruptIds: ReadonlySet<PartitionId>;
   read(partitionIds: readonly PartitionId[]): Promise<PartitionMap>;
-  /** Reads partitions and keeps them in memory. Must not run concurrently with `save`. */
+  /** Keeps partitions and their dependencies in memory. Must not run concurrently with `save`. */
   load(partitionIds: readonly PartitionId[]): Promise<void>;
   /** `text` is the result of `formatPartition(partition)`. */
   save(partitionId: PartitionId, partition: Partition, text: string): Promise<void>;
@@ -49,16 +49,26 @@ export function createPartitionStorage(storage: KeyValueStorage, uid: string): P
     return partitions;
   }
 
+  async function loadPartitions(partitionIds: readonly PartitionId[]): Promise<void> {
+    const partitions = await readPartitions(partitionIds);
+    const dependencyIds = [...partitions].flatMap(([partitionId, partition]) =>
+      listDependencyIds(partitionId, partition ?? EMPTY_PARTITION),
+    );
+    const dependencies = await readPartitions([...new Set(dependencyIds)]);
+    for (const [partitionId, partition] of [...partitions, ...dependencies]) {
+      loaded.set(partitionId, partition);
+    }
+  }
+
   return {
     loaded,
     corruptIds,
     read: readPartitions,
-    async load(partitionIds) {
-      for (const [partitionId, partition] of await readPartitions(partitionIds)) {
-        loaded.set(partitionId, partition);
-      }
-    },
+    load: loadPartitions,
     async save(partitionId, partition, text) {
+      if (loaded.has(partitionId)) {
+        await loadPartitions(listDependencyIds(partitionId, partition));
+      }
       await storage.setItem(keyPrefix + partitionId, text);
       corruptIds.delete(partitionId);
       if (loaded.has(partitionId)) {

@@ -1,5 +1,9 @@
 import {getWeekStart} from '../domain/dates';
+import {getOpenEnrollments} from '../domain/enrollmentRecords';
+import {parseEnrollmentId} from '../domain/sessionWorkoutIds';
 import type {AnyRecord, CollectionName} from '../models/collections';
+import type {DailyTask} from '../models/dailyTask';
+import type {Enrollment} from '../models/enrollment';
 
 /** The records under one storage key, with the ids of those that the server has not accepted. */
 export interface Partition {
@@ -7,10 +11,15 @@ export interface Partition {
   pendingIds: readonly string[];
 }
 
-/** The shard is a week's Monday for `dailyTasks`, and a number for every other collection. */
+/**
+ * The shard is a week's Monday for `dailyTasks`, `enrollment-<id>` for the workouts and workout
+ * tasks of a program's sessions, and a number for every other record.
+ */
 export type PartitionId = `${CollectionName}/${string}`;
 
 export const EMPTY_PARTITION: Partition = {records: [], pendingIds: []};
+
+const SESSION_COLLECTIONS: readonly CollectionName[] = ['workouts', 'workoutTasks'];
 
 /** Changing a count moves records between keys, so it requires a new store format version. */
 const SHARD_COUNTS = {
@@ -24,7 +33,7 @@ const SHARD_COUNTS = {
   notificationSlots: 1,
 } satisfies Record<Exclude<CollectionName, 'dailyTasks'>, number>;
 
-/** A collection that is always in memory. */
+/** A collection whose numbered shards are always in memory. */
 export type ResidentCollection = keyof typeof SHARD_COUNTS;
 export const RESIDENT_COLLECTIONS = Object.keys(SHARD_COUNTS) as ResidentCollection[];
 
@@ -40,13 +49,45 @@ export function getWeekPartitionId(weekStart: string): PartitionId {
   return `dailyTasks/${weekStart}`;
 }
 
+function getSessionPartitionId(collection: CollectionName, enrollmentId: string): PartitionId {
+  return `${collection}/enrollment-${enrollmentId}`;
+}
+
+export function isSessionPartition(partitionId: PartitionId): boolean {
+  return partitionId.includes('/enrollment-');
+}
+
 export function getPartitionId(collection: CollectionName, record: AnyRecord): PartitionId {
   if (collection === 'dailyTasks') {
     return getWeekPartitionId(getWeekStart((record as {date: string}).date));
   }
   // The tasks of one workout share a key, so that saving a workout writes them atomically.
   const shardKey = 'workoutId' in record && record.workoutId ? record.workoutId : record.id;
-  return `${collection}/${getShardIndex(shardKey, SHARD_COUNTS[collection])}`;
+  const enrollmentId = SESSION_COLLECTIONS.includes(collection) && parseEnrollmentId(shardKey);
+  return enrollmentId
+    ? getSessionPartitionId(collection, enrollmentId)
+    : `${collection}/${getShardIndex(shardKey, SHARD_COUNTS[collection])}`;
+}
+
+function listUsedEnrollmentIds(partitionId: PartitionId, {records}: Partition): string[] {
+  switch (getPartitionCollection(partitionId)) {
+    case 'enrollments':
+      return getOpenEnrollments(records as readonly Enrollment[]).map(({id}) => id);
+    case 'dailyTasks':
+      return (records as readonly DailyTask[]).flatMap(task => task.enrollmentId ?? []);
+    default:
+      return [];
+  }
+}
+
+/**
+ * Returns the partitions that must be in memory whenever `partition` is: the sessions of its open
+ * enrollments, or of the enrollments that its daily tasks belong to.
+ */
+export function listDependencyIds(partitionId: PartitionId, partition: Partition): PartitionId[] {
+  return [...new Set(listUsedEnrollmentIds(partitionId, partition))].flatMap(enrollmentId =>
+    SESSION_COLLECTIONS.map(collection => getSessionPartitionId(collection, enrollmentId)),
+  );
 }
 
 export function listShardIds(collection: ResidentCollection): PartitionId[] {

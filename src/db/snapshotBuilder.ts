@@ -6,7 +6,6 @@ import {
   EMPTY_PARTITION,
   getPartitionCollection,
   getPartitionWeek,
-  listShardIds,
   type PartitionId,
   type ResidentCollection,
 } from './partitions';
@@ -23,7 +22,9 @@ export function createSnapshotBuilder(
   let snapshot = {weeks: {}, corruptPartitionKeys: []} as unknown as StoreSnapshot;
 
   function listLiveRecords(collection: ResidentCollection): AnyRecord[] {
-    const shards = listShardIds(collection).map(id => partitions.loaded.get(id)?.records ?? []);
+    const shards = [...partitions.loaded]
+      .filter(([partitionId]) => partitionId.startsWith(`${collection}/`))
+      .map(([, partition]) => partition?.records ?? []);
     // `concat` copies whole arrays, which makes it several times faster than `flat`.
     return ([] as AnyRecord[]).concat(...shards).filter(record => !record.deleted);
   }

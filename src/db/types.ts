@@ -34,6 +34,11 @@ export interface LocalStore {
   writeUntouchedTasks(tasks: readonly DailyTask[]): Promise<void>;
   /** Adds weeks, given by their Mondays, to `snapshot.weeks`. Rejects if one is unreadable. */
   loadWeeks(weekStarts: readonly string[]): Promise<void>;
+  /**
+   * Adds the workouts and workout tasks of every finished program to the snapshot. Rejects if one
+   * is unreadable.
+   */
+  loadAllSessions(): Promise<void>;
   /** Returns the Mondays of the weeks that have stored tasks, in ascending order. */
   listWeeks(): Promise<string[]>;
   /**

@@ -2,6 +2,7 @@ import type {RecordChanges} from '../models/collections';
 import type {Enrollment} from '../models/enrollment';
 import type {ProgramWithPlan} from '../models/program';
 import {createRandomId} from './ids';
+import {createSessionWorkoutId} from './sessionWorkoutIds';
 import type {TrainingData} from './trainingData';
 import {getWorkoutChanges, type WorkoutChanges, type WorkoutContext} from './workoutRecords';
 
@@ -24,15 +25,18 @@ export function getEnrollmentChanges(
   context: EnrollmentContext,
 ): RecordChanges {
   const source = program.generatedFor ? 'ai' : 'program';
+  const enrollmentId = createRandomId();
   const sessionChanges: WorkoutChanges[] = [];
-  const workoutIds: string[] = [];
+  const workoutIndexes: number[] = [];
   for (const {sessions, weekCount} of program.blocks) {
-    const drafts = sessions.map(
-      session => ({...session, id: createRandomId(), source, programId: program.id}) as const,
-    );
+    const firstIndex = sessionChanges.length;
+    const drafts = sessions.map((session, index) => {
+      const id = createSessionWorkoutId(enrollmentId, firstIndex + index);
+      return {...session, id, source, programId: program.id} as const;
+    });
     sessionChanges.push(...drafts.map(draft => getWorkoutChanges(draft, context)));
     for (let weekIndex = 0; weekIndex < weekCount; weekIndex++) {
-      workoutIds.push(...drafts.map(({id}) => id));
+      workoutIndexes.push(...sessions.map((_, index) => firstIndex + index));
     }
   }
   return {
@@ -44,14 +48,14 @@ export function getEnrollmentChanges(
         state: 'abandoned' as const,
       })),
       {
-        id: createRandomId(),
+        id: enrollmentId,
         programId: program.id,
         title: program.title,
         state: 'active',
         startDate: context.today,
         trainingDays: [...trainingDays],
         sessionsPerWeek: program.sessionsPerWeek,
-        workoutIds,
+        workoutIndexes,
       },
     ],
   };

@@ -1,5 +1,6 @@
 import type {DailyTask} from '../models/dailyTask';
 import type {Exercise} from '../models/exercise';
+import {listSessionWorkoutIds} from './sessionWorkoutIds';
 import {replaceExercise} from './substitutes';
 import type {TrainingData} from './trainingData';
 import {
@@ -21,7 +22,7 @@ export function getPermanentSwapChanges(
   const {data} = context;
   const replacedId = data.workoutTasks.find(({id}) => id === task.workoutTaskId)?.exerciseId;
   const enrollment = data.enrollments.find(({id}) => id === task.enrollmentId);
-  const workoutIds = new Set(enrollment?.workoutIds ?? [task.workoutId]);
+  const workoutIds = new Set(enrollment ? listSessionWorkoutIds(enrollment) : [task.workoutId]);
   const changes = data.workouts
     .filter(({id}) => workoutIds.has(id))
     .map(workout => createWorkoutDraft(data, workout))

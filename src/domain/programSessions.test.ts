@@ -114,6 +114,21 @@ test('awards no program badge when most sessions were skipped', () => {
   ]);
 });
 
+test('awards no program badge for an abandoned last session whose workout is not loaded', () => {
+  const tasks = logDays({
+    [MONDAY]: completeTask,
+    [THURSDAY]: completeTask,
+    [NEXT_MONDAY]: completeTask,
+    [NEXT_THURSDAY]: skipTask,
+  }).slice(0, -1);
+  const context = createContext('2027-06-07', tasks, {state: 'abandoned'});
+  const data = {...context.data, workouts: [], workoutTasks: []};
+
+  expect(getMilestoneChanges({...context, data}, 5).userBadges).toEqual([
+    {id: 'first_task', earnedAt: 5},
+  ]);
+});
+
 test('reopens the enrollment when its last task is undone', () => {
   const tasks = logDays({
     [MONDAY]: skipTask,

@@ -1,6 +1,7 @@
 import type {Enrollment} from '../models/enrollment';
 import {addDays, getWeekday, listDates} from './dates';
 import type {HistorySummary} from './historySummary';
+import {getSessionWorkoutId, listSessionWorkoutIds} from './sessionWorkoutIds';
 import {getStoredTasks} from './taskQueries';
 import type {TrainingData} from './trainingData';
 
@@ -25,7 +26,7 @@ export function getEnrollmentProgress(
   enrollment: Enrollment,
   context: ProgramContext,
 ): EnrollmentProgress {
-  const sessionCount = enrollment.workoutIds.length;
+  const sessionCount = enrollment.workoutIndexes.length;
   const finishedSessionCount = countFinishedSessions(enrollment, context);
   return {
     sessionCount,
@@ -43,7 +44,7 @@ export function getWeekNumber({sessionsPerWeek}: Enrollment, sessionIndex: numbe
 
 /** Returns the index of the first session of the block that contains `workoutId`. */
 export function getBlockStartIndex(enrollment: Enrollment, workoutId: string): number {
-  const firstIndex = Math.max(enrollment.workoutIds.indexOf(workoutId), 0);
+  const firstIndex = Math.max(listSessionWorkoutIds(enrollment).indexOf(workoutId), 0);
   return firstIndex - (firstIndex % enrollment.sessionsPerWeek);
 }
 
@@ -79,7 +80,7 @@ export function getSessionIndexOnDate(
   const earlierDates = listDates(firstOpenDate, addDays(date, -1));
   const sessionIndex =
     nextIndex + earlierDates.filter(other => isTrainingDate(enrollment, other)).length;
-  return sessionIndex < enrollment.workoutIds.length ? sessionIndex : undefined;
+  return sessionIndex < enrollment.workoutIndexes.length ? sessionIndex : undefined;
 }
 
 function isTrainingDate({trainingDays, startDate, resumeDate}: Enrollment, date: string): boolean {
@@ -98,7 +99,11 @@ function countFinishedSessions(
   if (lastDone?.sessionIndex === lastAttempt.sessionIndex && lastDone.date < today) {
     return lastAttempt.sessionIndex + 1;
   }
-  const workoutId = enrollment.workoutIds[lastAttempt.sessionIndex];
+  // Its sessions may not be loaded, and a session without tasks would count as finished.
+  if (enrollment.state === 'abandoned') {
+    return lastAttempt.sessionIndex;
+  }
+  const workoutId = getSessionWorkoutId(enrollment, lastAttempt.sessionIndex);
   const taskCount = data.workoutTasks.filter(task => task.workoutId === workoutId).length;
   return lastAttempt.sessionIndex + Number(lastAttempt.closedTaskCount >= taskCount);
 }

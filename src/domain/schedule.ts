@@ -2,6 +2,7 @@ import type {Enrollment} from '../models/enrollment';
 import type {Schedule, Workout} from '../models/workout';
 import {addDays, getWeekday, listDates} from './dates';
 import {getSessionIndexOnDate, type ProgramContext} from './programSessions';
+import {getSessionWorkoutId} from './sessionWorkoutIds';
 import {getStoredTasks} from './taskQueries';
 
 const LOOKAHEAD_DAYS = 14;
@@ -35,7 +36,8 @@ export function getScheduledWorkouts(date: string, context: ProgramContext): Sch
     if (sessionIndex === undefined) {
       return [];
     }
-    const workout = workouts.find(({id}) => id === enrollment.workoutIds[sessionIndex]);
+    const workoutId = getSessionWorkoutId(enrollment, sessionIndex);
+    const workout = workouts.find(({id}) => id === workoutId);
     return workout ? [{workout, session: {enrollment, sessionIndex}}] : [];
   });
   const scheduled = workouts.filter(({schedule}) => isScheduledOn(schedule, date));

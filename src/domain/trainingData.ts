@@ -14,6 +14,10 @@ export interface TrainingData {
   profile: Profile | null;
   goals: readonly Goal[];
   customExercises: readonly CustomExercise[];
+  /**
+   * With `workoutTasks`, the user's own workouts, and the sessions of each enrollment that is open
+   * or has a task in `weeks`. The sessions of other enrollments are loaded on demand.
+   */
   workouts: readonly Workout[];
   workoutTasks: readonly WorkoutTask[];
   enrollments: readonly Enrollment[];

@@ -2,6 +2,8 @@ import {z} from 'zod/v3';
 import {dateSchema, idSchema, nameSchema, syncedRecordSchema, weekdaySchema} from './common';
 import {MAX_PROGRAM_WEEKS} from './program';
 
+const MAX_SESSION_COUNT = MAX_PROGRAM_WEEKS * 7;
+
 export const enrollmentSchema = syncedRecordSchema.extend({
   programId: idSchema,
   title: nameSchema,
@@ -11,10 +13,19 @@ export const enrollmentSchema = syncedRecordSchema.extend({
   resumeDate: dateSchema.optional(),
   trainingDays: z.array(weekdaySchema).min(1).max(7),
   sessionsPerWeek: z.number().int().min(1).max(7),
-  /** One per session, in order. The weeks of a block repeat the same ids. */
-  workoutIds: z
-    .array(idSchema)
+  /**
+   * One per session, in order; see `createSessionWorkoutId`. The weeks of a block repeat the same
+   * indexes.
+   */
+  workoutIndexes: z
+    .array(
+      z
+        .number()
+        .int()
+        .min(0)
+        .max(MAX_SESSION_COUNT - 1),
+    )
     .min(1)
-    .max(MAX_PROGRAM_WEEKS * 7),
+    .max(MAX_SESSION_COUNT),
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;

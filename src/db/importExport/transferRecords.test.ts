@@ -13,7 +13,7 @@ import {
 import {mergeExercises} from '../../domain/customExercises';
 import {addDays} from '../../domain/dates';
 import {createPlanContext, getDayPlan, getPlanEntries} from '../../domain/dayPlan';
-import {formatBackup, parseBackup} from '../../domain/import/backup';
+import {parseBackup} from '../../domain/import/backup';
 import {formatWorkoutCsv} from '../../domain/import/formatWorkoutCsv';
 import {createImportEntries} from '../../domain/import/importEntries';
 import {createImportPlan} from '../../domain/import/importPlan';
@@ -22,7 +22,7 @@ import {parseWorkoutCsv} from '../../domain/import/parseWorkoutCsv';
 import {createSingleTask} from '../../domain/taskUpdates';
 import {SET_KINDS} from '../../models/target';
 import {openLocalStore} from '../openLocalStore';
-import {restoreBackup, storeImport, undoImport} from './transferRecords';
+import {createBackup, restoreBackup, storeImport, undoImport} from './transferRecords';
 
 const PROPERTY_OPTIONS = {seed: 11, numRuns: 40};
 const ignoreProgress = () => {};
@@ -216,9 +216,9 @@ describe('round trips', () => {
             dailyTasks,
             workouts: userWorkouts,
             workoutTasks: userWorkouts.map(({id}) => createWorkoutTask({id, workoutId: id})),
-            enrollments: [{...enrollment, state, workoutIds: userWorkouts.map(({id}) => id)}],
+            enrollments: [{...enrollment, state}],
           }));
-          const backupText = formatBackup(source.getSnapshot(), await source.readTasks(), 1);
+          const backupText = await createBackup(source, 1);
           const wiped = await openStore('new-account');
 
           await restoreBackup(wiped, parseBackup(backupText).records, ignoreProgress);

@@ -1,5 +1,5 @@
 import {getBadgeProgress} from '../../domain/badges';
-import type {BackupRecords} from '../../domain/import/backup';
+import {formatBackup, type BackupRecords} from '../../domain/import/backup';
 import type {ImportRecords} from '../../domain/import/importRecords';
 import {getImportRemoval} from '../../domain/import/importRemoval';
 import {getRestoredRecords} from '../../domain/import/restorePlan';
@@ -38,6 +38,7 @@ export async function undoImport(
   {importId, earlierBadgeCodes, today}: UndoRequest,
   onProgress: ProgressListener,
 ): Promise<void> {
+  await store.loadAllSessions();
   const tasks = await store.readTasks();
   const {customExercises, dailyTasks} = getImportRemoval(importId, tasks, store.getSnapshot());
   await writeTasks(store, dailyTasks, onProgress);
@@ -52,11 +53,18 @@ export async function undoImport(
   });
 }
 
+export async function createBackup(store: LocalStore, exportedAt: number): Promise<string> {
+  await store.loadAllSessions();
+  const tasks = await store.readTasks();
+  return formatBackup(store.getSnapshot(), tasks, exportedAt);
+}
+
 export async function restoreBackup(
   store: LocalStore,
   backup: BackupRecords,
   onProgress: ProgressListener,
 ): Promise<void> {
+  await store.loadAllSessions();
   const tasks = await store.readTasks();
   const {dailyTasks, customExercises, userBadges, workoutTasks, ...remainingRecords} =
     getRestoredRecords(backup, store.getSnapshot(), tasks);

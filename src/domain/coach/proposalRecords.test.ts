@@ -115,11 +115,15 @@ test("a move of a program's session changes its training day", () => {
     startDate: TEST_DATE,
     trainingDays: [4],
     sessionsPerWeek: 1,
-    workoutIds: ['workout', 'workout'],
+    workoutIndexes: [0, 0],
   };
-  const context = createContext({workouts: [createWorkout()], enrollments: [enrollment]});
+  const context = createContext({
+    workouts: [createWorkout({id: 'enrollment:0'})],
+    workoutTasks: [createWorkoutTask({workoutId: 'enrollment:0'})],
+    enrollments: [enrollment],
+  });
 
-  expect(createProposalEdit(MOVE, context).applied.enrollments).toEqual([
-    {...enrollment, trainingDays: [5]},
-  ]);
+  expect(
+    createProposalEdit({...MOVE, groupId: 'enrollment:0'}, context).applied.enrollments,
+  ).toEqual([{...enrollment, trainingDays: [5]}]);
 });

@@ -58,7 +58,7 @@ describe('getRestoredRecords', () => {
   test('keeps the current exercises of a workout that still exists', () => {
     const data = {
       workouts: records.workouts,
-      workoutTasks: [createWorkoutTask({workoutId: 'legs'})],
+      workoutTasks: [createWorkoutTask({workoutId: 'enrollment:0'})],
     };
 
     expect(restoreInto(data).workoutTasks).toEqual([]);

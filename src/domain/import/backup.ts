@@ -24,7 +24,7 @@ export interface Backup {
 
 const headerSchema = z.object({format: z.literal(BACKUP_FORMAT), version: z.number()});
 
-/** Serialises the user's records. `dailyTasks` must be all of the non-deleted tasks. */
+/** `data` must hold the sessions of every program, and `dailyTasks` every non-deleted task. */
 export function formatBackup(
   data: TrainingData,
   dailyTasks: readonly DailyTask[],

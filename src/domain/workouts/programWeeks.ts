@@ -1,6 +1,7 @@
 import type {Enrollment} from '../../models/enrollment';
 import type {ProgramBlock, ProgramPlan} from '../../models/program';
 import {WEEKDAY_ORDER} from '../dates';
+import {listSessionWorkoutIds} from '../sessionWorkoutIds';
 import {getWorkoutTasks, type WorkoutData} from '../workoutRecords';
 
 export interface BlockWeeks {
@@ -20,10 +21,9 @@ export function listBlockWeeks({blocks}: ProgramPlan): BlockWeeks[] {
 }
 
 /** Rebuilds the plan of `enrollment` from the user's workouts, without a catalog or entitlement. */
-export function getEnrolledPlan(
-  {workoutIds, sessionsPerWeek}: Enrollment,
-  data: WorkoutData,
-): ProgramPlan {
+export function getEnrolledPlan(enrollment: Enrollment, data: WorkoutData): ProgramPlan {
+  const {sessionsPerWeek} = enrollment;
+  const workoutIds = listSessionWorkoutIds(enrollment);
   const blocks: ProgramBlock[] = [];
   for (let index = 0; index < workoutIds.length; index += sessionsPerWeek) {
     const previousBlock = blocks.at(-1);

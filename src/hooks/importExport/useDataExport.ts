@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useServices} from '../../contexts/ServicesContext';
 import {useStore} from '../../contexts/StoreContext';
-import {formatBackup} from '../../domain/import/backup';
+import {createBackup} from '../../db/importExport/transferRecords';
 import {formatWorkoutCsv, hasPerformedSets} from '../../domain/import/formatWorkoutCsv';
 import {showToast} from '../../lib/toast';
 import {useProfile} from '../store/useProfile';
@@ -39,8 +39,7 @@ export function useDataExport({runOperation}: TransferRunner): DataExport {
     exportBackup: () =>
       runOperation(async ({startStage, hideProgress}) => {
         await startStage('exporting');
-        const tasks = await store.readTasks();
-        const text = formatBackup(store.getSnapshot(), tasks, clock.getNow());
+        const text = await createBackup(store, clock.getNow());
         hideProgress();
         await fileAccess.shareFile({
           name: `tickset-backup-${clock.getToday()}.json`,

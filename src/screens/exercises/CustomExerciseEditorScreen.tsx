@@ -8,10 +8,10 @@ import {IconButton} from '../../components/IconButton';
 import {Trash} from '../../components/icons';
 import {Screen} from '../../components/Screen';
 import {useDiscardGuard} from '../../components/useDiscardGuard';
-import {createCustomExerciseDraft, getCustomExerciseDeletion} from '../../domain/customExercises';
+import {createCustomExerciseDraft} from '../../domain/customExercises';
 import {useCustomExerciseForm} from '../../hooks/catalog/useCustomExerciseForm';
+import {useDeleteCustomExercise} from '../../hooks/catalog/useDeleteCustomExercise';
 import {useStoreSelector} from '../../hooks/store/useStoreSelector';
-import {useWriteRecords} from '../../hooks/store/useWriteRecords';
 import {showToast} from '../../lib/toast';
 import type {RootScreenProps} from '../../navigation/types';
 
@@ -20,7 +20,7 @@ export function CustomExerciseEditorScreen({
   route,
 }: RootScreenProps<'CustomExerciseEditor'>): ReactElement {
   const {t} = useTranslation(['exercises', 'common']);
-  const writeRecords = useWriteRecords();
+  const deleteCustomExercise = useDeleteCustomExercise();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const storedExercise = useStoreSelector(({customExercises}) =>
     customExercises.find(({id}) => id === route.params?.exerciseId),
@@ -38,7 +38,7 @@ export function CustomExerciseEditorScreen({
 
   async function deleteExercise(exerciseId: string): Promise<void> {
     setIsConfirmingDeletion(false);
-    if (await writeRecords(snapshot => getCustomExerciseDeletion(exerciseId, snapshot))) {
+    if (await deleteCustomExercise(exerciseId)) {
       allowLeaving();
       // The screen below is the page of the deleted exercise, so it closes too.
       const previousRouteName = navigation.getState().routes.at(-2)?.name;
