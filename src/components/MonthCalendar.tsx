@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {
@@ -10,6 +10,7 @@ import {
   WEEKDAY_ORDER,
 } from '../domain/dates';
 import {useFormatters} from '../hooks/useFormatters';
+import {useStableCallback} from '../hooks/useStableCallback';
 import {IconButton} from './IconButton';
 import {ChevronLeft, ChevronRight, ChevronsLeft, ChevronsRight} from './icons';
 import {Text} from './Text';
@@ -43,7 +44,14 @@ export function MonthCalendar({
 }: MonthCalendarProps): ReactElement {
   const {t} = useTranslation(['history', 'common']);
   const {formatDate} = useFormatters();
-  const monthEnd = getMonthEnd(monthStart);
+  const handleDayPress = useStableCallback(onDayPress);
+  const weeks = useMemo(
+    () =>
+      listCalendarWeeks(monthStart).map(dates =>
+        dates.map(date => date && {date, dateLabel: formatDate(date, 'long')}),
+      ),
+    [monthStart, formatDate],
+  );
 
   function getButtonProps(
     label: 'previousYear' | 'previousMonth' | 'nextMonth' | 'nextYear',
@@ -86,19 +94,20 @@ export function MonthCalendar({
           </Text>
         ))}
       </View>
-      {listWeekStarts(monthStart, monthEnd).map(weekStart => (
-        <View key={weekStart} className="flex-row">
-          {listDates(weekStart, addDays(weekStart, 6)).map(date =>
-            date < monthStart || date > monthEnd ? (
-              <View key={date} className="flex-1" />
-            ) : (
+      {/* The keys are grid positions, so that another month updates the mounted cells. */}
+      {weeks.map((days, weekIndex) => (
+        <View key={weekIndex} className="flex-row">
+          {days.map((day, dayIndex) =>
+            day ? (
               <DayCell
-                key={date}
-                date={date}
-                isToday={date === today}
-                {...getDay(date)}
-                onPress={() => onDayPress(date)}
+                key={dayIndex}
+                {...day}
+                {...getDay(day.date)}
+                isToday={day.date === today}
+                onPress={handleDayPress}
               />
+            ) : (
+              <View key={dayIndex} className="flex-1" />
             ),
           )}
         </View>
@@ -107,25 +116,42 @@ export function MonthCalendar({
   );
 }
 
-function DayCell({
+/** Returns seven dates per week, with `undefined` for each date outside the month. */
+function listCalendarWeeks(monthStart: string): (string | undefined)[][] {
+  const monthEnd = getMonthEnd(monthStart);
+  return listWeekStarts(monthStart, monthEnd).map(weekStart =>
+    listDates(weekStart, addDays(weekStart, 6)).map(date =>
+      date < monthStart || date > monthEnd ? undefined : date,
+    ),
+  );
+}
+
+interface DayCellProps extends CalendarDay {
+  date: string;
+  dateLabel: string;
+  isToday: boolean;
+  onPress(date: string): void;
+}
+
+const DayCell = memo(function DayCellView({
   date,
+  dateLabel,
   isToday,
   isSelected = false,
   isDisabled = false,
   isDimmed = isDisabled,
   markLabel,
   onPress,
-}: CalendarDay & {date: string; isToday: boolean; onPress(): void}): ReactElement {
-  const {formatDate} = useFormatters();
+}: DayCellProps): ReactElement {
   const restingClass = markLabel ? 'bg-success-tint' : '';
   const restingColor = markLabel ? 'success' : 'textPrimary';
   return (
     <Pressable
       role="checkbox"
       aria-checked={isSelected}
-      aria-label={[formatDate(date, 'long'), markLabel].filter(Boolean).join(', ')}
+      aria-label={[dateLabel, markLabel].filter(Boolean).join(', ')}
       disabled={isDisabled}
-      onPress={onPress}
+      onPress={() => onPress(date)}
       className="h-11 flex-1 items-center justify-center active:opacity-60">
       <View
         className={`h-[38px] w-[38px] items-center justify-center rounded-full ${isSelected ? 'bg-accent' : restingClass} ${isToday ? 'border-2 border-accent' : ''} ${isDimmed ? 'opacity-40' : ''}`}>
@@ -143,4 +169,4 @@ function DayCell({
       </View>
     </Pressable>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
@@ -14,6 +14,9 @@ import type {RootScreenProps} from '../../navigation/types';
 import {ExerciseOverview} from './components/ExerciseOverview';
 import {ExerciseSessionCard} from './components/ExerciseSessionCard';
 
+/** The margin that the list renders around its viewport. */
+const DRAW_DISTANCE_DP = 140;
+
 export function ExerciseHistoryScreen({route}: RootScreenProps<'ExerciseHistory'>): ReactElement {
   const {t} = useTranslation('history');
   const {exerciseId} = route.params;
@@ -21,13 +24,10 @@ export function ExerciseHistoryScreen({route}: RootScreenProps<'ExerciseHistory'
   const exercise = exercises.get(exerciseId);
   const {doneCount = 0, bests = {}} = summary.exercises[exerciseId] ?? {};
   const [minCount, setMinCount] = useState(1);
-  const {
-    data: tasks = [],
-    isPending,
-    isError,
-    isFetching,
-    refetch,
-  } = useExerciseTasks(exerciseId, Math.min(minCount, doneCount));
+  const tasksQuery = useExerciseTasks(exerciseId, Math.min(minCount, doneCount));
+  // Deferred, so that the chart and the list mount in an interruptible render.
+  const {data: tasks = [], isPending, isError, isFetching, refetch} = useDeferredValue(tasksQuery);
+  const newestFirstTasks = useMemo(() => tasks.toReversed(), [tasks]);
   const name = exercise?.name ?? tasks.at(-1)?.exerciseName ?? t('title');
 
   if (tasks.length === 0 || isError) {
@@ -50,9 +50,10 @@ export function ExerciseHistoryScreen({route}: RootScreenProps<'ExerciseHistory'
   return (
     <Screen title={name} isScrollable={false}>
       <FlashList
-        data={tasks.toReversed()}
+        data={newestFirstTasks}
         keyExtractor={({id}) => id}
         renderItem={({item}) => <ExerciseSessionCard task={item} />}
+        drawDistance={DRAW_DISTANCE_DP}
         showsVerticalScrollIndicator={false}
         ListHeaderComponent={
           <ExerciseOverview name={name} exercise={exercise} bests={bests} tasks={tasks} />

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -22,7 +22,7 @@ interface ExerciseOverviewProps {
 }
 
 /** The records of an exercise, and its trend over the shortest range that holds its last year. */
-export function ExerciseOverview({
+export const ExerciseOverview = memo(function ExerciseOverviewView({
   name,
   exercise,
   bests,
@@ -53,4 +53,4 @@ export function ExerciseOverview({
       )}
     </View>
   );
-}
+});

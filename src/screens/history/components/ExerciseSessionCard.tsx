@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Icon} from '../../../components/Icon';
@@ -10,7 +10,11 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {EFFORT_LEVELS, type DailyTask} from '../../../models/dailyTask';
 
 /** The sets of one past task. A tap opens it for editing. */
-export function ExerciseSessionCard({task}: {task: DailyTask}): ReactElement {
+export const ExerciseSessionCard = memo(function ExerciseSessionCardView({
+  task,
+}: {
+  task: DailyTask;
+}): ReactElement {
   const {t} = useTranslation(['session', 'training']);
   const navigation = useNavigation();
   const {formatDate, formatAmount} = useFormatters();
@@ -42,4 +46,4 @@ export function ExerciseSessionCard({task}: {task: DailyTask}): ReactElement {
       {task.note !== undefined && <Text variant="secondary">{task.note}</Text>}
     </Pressable>
   );
-}
+});
