@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {ErrorState} from '../../../components/ErrorState';
@@ -11,7 +11,7 @@ import {BADGE_CODES} from '../../../models/badge';
 import {BadgeTile} from './BadgeTile';
 import {ChartCard} from './ChartCard';
 
-export function BadgesCard(): ReactElement {
+export const BadgesCard = memo(function BadgesCardView(): ReactElement {
   const {t} = useTranslation('progress');
   const {badges, status, retry} = useBadges();
   const context = usePlanContext();
@@ -46,4 +46,4 @@ export function BadgesCard(): ReactElement {
       </View>
     </ChartCard>
   );
-}
+});
