@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import type {ColorToken} from '../themes/palettes';
 import {useTheme} from '../themes/useTheme';
 import type {IconComponent} from './icons';
@@ -11,7 +11,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control around it carries the accessibility label. */
-export function Icon({
+export const Icon = memo(function IconView({
   icon: Glyph,
   size = 22,
   color = 'textPrimary',
@@ -19,4 +19,4 @@ export function Icon({
 }: IconProps): ReactElement {
   const {colors} = useTheme();
   return <Glyph size={size} color={colors[color]} strokeWidth={strokeWidth} />;
-}
+});

@@ -1,5 +1,5 @@
 import {Image} from 'expo-image';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {getDemoAssets} from '../../assets/demos';
 import {Icon} from '../Icon';
@@ -15,7 +15,7 @@ interface ExerciseThumbnailProps {
 }
 
 /** A decorative still of the exercise, or an icon if it has no bundled demonstration. */
-export function ExerciseThumbnail({
+export const ExerciseThumbnail = memo(function ExerciseThumbnailView({
   exerciseId,
   size = 50,
   background = 'surface',
@@ -39,4 +39,4 @@ export function ExerciseThumbnail({
       )}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -6,7 +6,7 @@ import {Text} from '../../../components/Text';
 import {useTaskActions} from '../../../hooks/tasks/useTaskActions';
 import {EFFORT_LEVELS, type DailyTask} from '../../../models/dailyTask';
 
-export function EffortCard({task}: {task: DailyTask}): ReactElement {
+export const EffortCard = memo(function EffortCardView({task}: {task: DailyTask}): ReactElement {
   const {t} = useTranslation(['session', 'today', 'training']);
   const {rateTask} = useTaskActions();
   return (
@@ -38,4 +38,4 @@ export function EffortCard({task}: {task: DailyTask}): ReactElement {
       })}
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, View} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -14,7 +14,11 @@ interface GuidedStepsProps {
 }
 
 /** The tasks of the workout as thumbnails, to see the position and to jump to another task. */
-export function GuidedSteps({entries, currentTaskId, onSelect}: GuidedStepsProps): ReactElement {
+export const GuidedSteps = memo(function GuidedStepsView({
+  entries,
+  currentTaskId,
+  onSelect,
+}: GuidedStepsProps): ReactElement {
   const {t} = useTranslation('session');
   return (
     <Card padding="none" className="overflow-hidden">
@@ -49,4 +53,4 @@ export function GuidedSteps({entries, currentTaskId, onSelect}: GuidedStepsProps
       </ScrollView>
     </Card>
   );
-}
+});

@@ -10,6 +10,7 @@ import {findEntryAfterSet} from '../../../domain/session/guidedOrder';
 import {useRestAfterSet} from '../../../hooks/session/useRestAfterSet';
 import {useSetLogger} from '../../../hooks/session/useSetLogger';
 import {useTaskActions} from '../../../hooks/tasks/useTaskActions';
+import {useStableCallback} from '../../../hooks/useStableCallback';
 import type {IntervalSwitch} from './CountdownCard';
 import {FinishTaskButton} from './FinishTaskButton';
 import {GuidedSteps} from './GuidedSteps';
@@ -39,6 +40,7 @@ export function GuidedTask({
   const {entries} = group;
   const {task} = entry;
   const startRest = useRestAfterSet(entries, entry);
+  const selectTask = useStableCallback(onGoToTask);
 
   function goToNextTask(hasSetsLeft = false): void {
     onGoToTask(findEntryAfterSet(entries, entry, hasSetsLeft)?.task.id);
@@ -82,7 +84,7 @@ export function GuidedTask({
           />
         </View>
       }>
-      <GuidedSteps entries={entries} currentTaskId={task.id} onSelect={onGoToTask} />
+      <GuidedSteps entries={entries} currentTaskId={task.id} onSelect={selectTask} />
       <TaskPanel entry={entry} logger={logger} intervals={intervals}>
         {unratedTask && (
           <Card padding="compact">

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -17,7 +17,7 @@ interface NoteCardProps {
 }
 
 /** The note of this task, or else the note from last time. A tap edits this task's note. */
-export function NoteCard({task, lastNote}: NoteCardProps): ReactElement {
+export const NoteCard = memo(function NoteCardView({task, lastNote}: NoteCardProps): ReactElement {
   const {t} = useTranslation('session');
   const [isEditing, setIsEditing] = useState(false);
   const note = task.note ?? lastNote;
@@ -46,7 +46,7 @@ export function NoteCard({task, lastNote}: NoteCardProps): ReactElement {
       </Sheet>
     </Card>
   );
-}
+});
 
 function NoteForm({task, lastNote, onSaved}: NoteCardProps & {onSaved(): void}): ReactElement {
   const {t} = useTranslation('session');

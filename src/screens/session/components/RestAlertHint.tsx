@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -8,7 +8,7 @@ import {useRestAlertAccess} from '../../../hooks/session/useRestAlertAccess';
 import {useRestTimer} from '../../../hooks/session/useRestTimer';
 
 /** During a rest, asks for the permission that the background alert lacks. */
-export function RestAlertHint(): ReactElement | null {
+export const RestAlertHint = memo(function RestAlertHintView(): ReactElement | null {
   const {t} = useTranslation('session');
   const {period} = useRestTimer();
   const {missingPermission, requestPermission, dismissHint} = useRestAlertAccess();
@@ -24,4 +24,4 @@ export function RestAlertHint(): ReactElement | null {
       </View>
     </Card>
   );
-}
+});

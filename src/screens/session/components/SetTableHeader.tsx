@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Text} from '../../../components/Text';
@@ -18,7 +18,10 @@ interface SetTableHeaderProps {
   exercise: Exercise | undefined;
 }
 
-export function SetTableHeader({columns, exercise}: SetTableHeaderProps): ReactElement {
+export const SetTableHeader = memo(function SetTableHeaderView({
+  columns,
+  exercise,
+}: SetTableHeaderProps): ReactElement {
   const {t} = useTranslation('session');
   const {weightUnit, distanceUnit} = useFormatters();
 
@@ -52,4 +55,4 @@ export function SetTableHeader({columns, exercise}: SetTableHeaderProps): ReactE
       ))}
     </View>
   );
-}
+});
