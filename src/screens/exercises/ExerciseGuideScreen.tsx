@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {Deferred} from '../../components/Deferred';
 import {StepsCard} from '../../components/exercises/StepsCard';
 import {IconButton} from '../../components/IconButton';
 import {ChartLine, Pencil} from '../../components/icons';
@@ -34,21 +35,25 @@ export function ExerciseGuideScreen({
         <>
           <DemoCard exercise={exercise} />
           <StepsCard exercise={exercise} onEdit={openEditor} />
-          <TipCard kind="cue" title={t('detail.cues')} tips={exercise.formCues} />
-          <TipCard kind="mistake" title={t('detail.mistakes')} tips={exercise.commonMistakes} />
-          {/* A custom exercise already shows its muscle map as the demonstration. */}
-          {!exercise.isCustom && <MusclesCard exercise={exercise} />}
+          <Deferred>
+            <TipCard kind="cue" title={t('detail.cues')} tips={exercise.formCues} />
+            <TipCard kind="mistake" title={t('detail.mistakes')} tips={exercise.commonMistakes} />
+            {/* A custom exercise already shows its muscle map as the demonstration. */}
+            {!exercise.isCustom && <MusclesCard exercise={exercise} />}
+          </Deferred>
         </>
       ) : (
         <MissingExerciseCard />
       )}
-      <Card padding="list">
-        <SettingsRow
-          icon={ChartLine}
-          label={t('detail.history')}
-          onPress={() => navigation.navigate('ExerciseHistory', {exerciseId}, {pop: true})}
-        />
-      </Card>
+      <Deferred>
+        <Card padding="list">
+          <SettingsRow
+            icon={ChartLine}
+            label={t('detail.history')}
+            onPress={() => navigation.navigate('ExerciseHistory', {exerciseId}, {pop: true})}
+          />
+        </Card>
+      </Deferred>
     </Screen>
   );
 }

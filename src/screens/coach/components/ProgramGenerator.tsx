@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {Deferred} from '../../../components/Deferred';
 import {Field} from '../../../components/Field';
 import {Sparkles} from '../../../components/icons';
 import {GoalTypePicker} from '../../../components/profile/GoalTypePicker';
@@ -121,7 +122,9 @@ export function ProgramGenerator(): ReactElement {
           />
         </Field>
       </Card>
-      <TrainingFields control={control} />
+      <Deferred>
+        <TrainingFields control={control} />
+      </Deferred>
       {discardDialog}
     </Screen>
   );

@@ -1,0 +1,10 @@
+import {useDeferredValue, type PropsWithChildren, type ReactNode} from 'react';
+
+/**
+ * Mounts `children` after the first commit, in a render that yields to input. For the last cards
+ * of a screen, whose late arrival moves nothing above them.
+ */
+export function Deferred({children}: PropsWithChildren): ReactNode {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
