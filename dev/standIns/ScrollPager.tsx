@@ -1,5 +1,5 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
-import {ScrollView, View} from 'react-native';
+import {ScrollView, View, type LayoutChangeEvent} from 'react-native';
 import type {PagerProps} from '../../src/lib/services';
 
 /** A paging ScrollView, because react-native-pager-view has no browser build. */
@@ -10,6 +10,13 @@ export function ScrollPager({pageIndex, onPageChange, children}: PagerProps): Re
   useEffect(() => {
     scrollViewRef.current?.scrollTo({x: pageIndex * width, animated: false});
   }, [pageIndex, width]);
+
+  // A hidden screen measures 0 × 0, which would unmount the pages.
+  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    if (layout.width > 0) {
+      setPageSize(layout);
+    }
+  }
 
   function handleScroll(offsetX: number): void {
     const nearestIndex = Math.round(offsetX / width);
@@ -28,13 +35,14 @@ export function ScrollPager({pageIndex, onPageChange, children}: PagerProps): Re
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={16}
       style={{flex: 1}}
-      onLayout={event => setPageSize(event.nativeEvent.layout)}
+      onLayout={handleLayout}
       onScroll={event => handleScroll(event.nativeEvent.contentOffset.x)}>
-      {children.map((page, index) => (
-        <View key={page.key} aria-hidden={index !== pageIndex} style={{width, height}}>
-          {page}
-        </View>
-      ))}
+      {width > 0 &&
+        children.map((page, index) => (
+          <View key={page.key} aria-hidden={index !== pageIndex} style={{width, height}}>
+            {page}
+          </View>
+        ))}
     </ScrollView>
   );
 }
