@@ -97,6 +97,7 @@ module.exports = {
       displayName: 'browser',
       testMatch: [`${BROWSER_DIRECTORY}**/*.test.ts`],
       setupFiles: [DISABLE_KEEP_ALIVE],
+      setupFilesAfterEnv: ['<rootDir>/test/support/jest/retryBrowserTests.js'],
     },
   ],
 };

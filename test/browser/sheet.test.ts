@@ -19,9 +19,14 @@ test('a sheet moves up when the space for it becomes lower than its content', as
 
   await app.setPhoneSize({...REGULAR_PHONE, height: REDUCED_HEIGHT});
 
+  // The sheet passes through other positions while it animates to the new one.
   await app.page.waitForFunction(
-    ([button, maxTop]) => button!.getBoundingClientRect().top < maxTop,
-    [await closeButton.elementHandle(), REDUCED_HEIGHT / 2] as const,
+    ([button, minTop, maxTop]) => {
+      const {top} = button!.getBoundingClientRect();
+      return top > minTop && top < maxTop;
+    },
+    [await closeButton.elementHandle(), REGULAR_PHONE.insets.top, REDUCED_HEIGHT / 2] as const,
   );
+  await closeButton.hover();
   expect((await closeButton.boundingBox())!.y).toBeGreaterThan(REGULAR_PHONE.insets.top);
 });
