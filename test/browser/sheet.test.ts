@@ -14,7 +14,11 @@ test('a sheet moves up when the space for it becomes lower than its content', as
   await app.page.getByRole('button', {name: /^Back squat/}).click();
   await app.page.getByRole('button', {name: 'More'}).click();
   const closeButton = app.page.getByRole('dialog').getByRole('button', {name: 'Close'});
-  // Waits until the opening animation has ended.
+  // `hover` waits for the opening animation, but would scroll the page to a button that is off screen.
+  await app.page.waitForFunction(
+    button => button!.getBoundingClientRect().bottom < window.innerHeight,
+    await closeButton.elementHandle(),
+  );
   await closeButton.hover();
 
   await app.setPhoneSize({...REGULAR_PHONE, height: REDUCED_HEIGHT});
