@@ -130,8 +130,8 @@ function identifySourceApp(columns: ColumnIndexes): SourceApp | null {
   return hasColumns('category', 'exerciseName') ? 'fitnotes' : null;
 }
 
-/** Returns the untrimmed cell of `column`; empty if the file or the row lacks it. */
+/** Returns the trimmed cell of `column`; empty if the file or the row lacks it. */
 export function getCell(cells: readonly string[], layout: CsvLayout, column: ColumnName): string {
   const index = layout.columns[column];
-  return index === undefined ? '' : (cells[index] ?? '');
+  return index === undefined ? '' : (cells[index] ?? '').trim();
 }

@@ -18,9 +18,9 @@ export function detectConventions(text: string, layout: CsvLayout): FileConventi
   const dateCells = new Set<string>();
   for (const {rows} of readCsvBatches(text, layout.delimiter, layout.bodyStart)) {
     for (const cells of rows.map(row => row.cells ?? [])) {
-      dateCells.add(getCell(cells, layout, 'start').trim());
+      dateCells.add(getCell(cells, layout, 'start'));
       for (const column of NUMBER_COLUMNS) {
-        const separator = findDecimalSeparator(getCell(cells, layout, column).trim());
+        const separator = findDecimalSeparator(getCell(cells, layout, column));
         if (separator) {
           separators.add(separator);
         }

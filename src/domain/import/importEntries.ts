@@ -1,4 +1,4 @@
-import {getNameKey, getNormalizedWords} from '../exerciseNames';
+import {getNormalizedWords} from '../exerciseNames';
 import {createDerivedId} from '../ids';
 import {memoizeByText} from './memoizeByText';
 import type {ParsedExercise, ParsedWorkout} from './parsedExport';
@@ -15,37 +15,24 @@ export interface ImportEntry {
   exercise: ParsedExercise;
 }
 
-/** Gives each exercise of `workouts` an id that is the same in every export that contains it. */
+/** `workouts` must be oldest first. An entry's id is the same in every export that contains it. */
 export function createImportEntries(
   workouts: readonly ParsedWorkout[],
   uid: string,
 ): ImportEntry[] {
   const entries: ImportEntry[] = [];
-  const usedTaskIds = new Set<string>();
   const getNameMatchKey = memoizeByText(name => `name:${getImportedNameKey(name)}`);
-  const countOccurrence = createCounter();
-  const getNameHash = memoizeByText(createShortHash);
+  const assignTaskId = createTaskIdAssigner(uid);
 
   for (const workout of workouts) {
-    const {date, time, startedAt} = workout;
-    // The wall-clock time, unlike `startedAt`, is the same in every time zone.
-    const start = time ? `${date}T${time}` : date;
-    const startHash = createShortHash(uid, start);
     for (const exercise of workout.exercises) {
       const {name, identity} = exercise;
-      // The id uses the plain name, so that it survives a change to the rules of name matching.
-      const lowerCaseName = name.toLowerCase();
-      const occurrence = countOccurrence(`${start} ${lowerCaseName}`);
-      const taskId =
-        identity?.taskId && !usedTaskIds.has(identity.taskId)
-          ? identity.taskId
-          : `${startHash}-${getNameHash(lowerCaseName)}-${occurrence}`;
-      usedTaskIds.add(taskId);
+      const previousEntry = entries[entries.length - 1];
       entries.push({
-        taskId,
+        taskId: assignTaskId(workout, exercise),
         matchKey: identity?.exerciseId ? `id:${identity.exerciseId}` : getNameMatchKey(name),
-        position: countOccurrence(date),
-        startedAt: identity?.startedAt ?? startedAt,
+        position: previousEntry?.workout.date === workout.date ? previousEntry.position + 1 : 0,
+        startedAt: identity?.startedAt ?? workout.startedAt,
         workout,
         exercise,
       });
@@ -57,20 +44,34 @@ export function createImportEntries(
 /** As `getNameKey`, except that word order separates "High to Low" from "Low to High". */
 export function getImportedNameKey(name: string): string {
   const words = getNormalizedWords(name);
-  return (words.includes('to') ? words.join(' ') : getNameKey(name)) || name;
+  return (words.includes('to') ? words : words.sort()).join(' ') || name;
 }
 
-/** Returns 60 bits. Hashing each start and name once is five times cheaper than hashing each task. */
-function createShortHash(...parts: string[]): string {
-  return createDerivedId(...parts).slice(0, 18);
-}
+/** Returns a function that gives each exercise of one file a distinct id: its own, or a derived one. */
+function createTaskIdAssigner(
+  uid: string,
+): (workout: ParsedWorkout, exercise: ParsedExercise) => string {
+  const usedIds = new Set<string>();
+  const nextOccurrences = new Map<string, number>();
+  // The id uses the plain name, so that it survives a change to the rules of name matching.
+  const getNameHash = memoizeByText(name => createDerivedId(uid, name.toLowerCase()).slice(0, 18));
 
-/** Returns a function that returns how many times it has been called with `key` before. */
-function createCounter(): (key: string) => number {
-  const counts = new Map<string, number>();
-  return key => {
-    const count = counts.get(key) ?? 0;
-    counts.set(key, count + 1);
-    return count;
+  function deriveId({date, time}: ParsedWorkout, name: string): string {
+    // The wall-clock time, unlike `startedAt`, is the same in every time zone.
+    const firstId = `${getNameHash(name)}-${time ? `${date}T${time}` : date}`;
+    let id = firstId;
+    while (usedIds.has(id)) {
+      const occurrence = nextOccurrences.get(firstId) ?? 2;
+      nextOccurrences.set(firstId, occurrence + 1);
+      id = `${firstId}-${occurrence}`;
+    }
+    return id;
+  }
+
+  return (workout, {name, identity}) => {
+    const fileId = identity?.taskId;
+    const id = fileId && !usedIds.has(fileId) ? fileId : deriveId(workout, name);
+    usedIds.add(id);
+    return id;
   };
 }

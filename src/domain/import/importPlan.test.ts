@@ -218,6 +218,15 @@ describe("Tickset's own CSV", () => {
     );
   });
 
+  test('gives a row without an id another id than the derived one of an earlier row', () => {
+    const rowWithoutId = {...task, id: '', workoutId: 'other'};
+    const [{id}] = convertCsv(formatWorkoutCsv([rowWithoutId], 'metric')).dailyTasks;
+
+    const {dailyTasks} = convertCsv(formatWorkoutCsv([{...task, id}, rowWithoutId], 'metric'));
+
+    expect(new Set(dailyTasks.map(dailyTask => dailyTask.id)).size).toBe(2);
+  });
+
   test('recreates a custom exercise under its id', () => {
     const customTask = createDoneTask({exerciseId: 'custom-id', exerciseName: 'Bench press'});
 

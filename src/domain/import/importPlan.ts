@@ -34,7 +34,7 @@ export interface PlanInput {
 export function createImportPlan({entries, existingTasks, ...context}: PlanInput): ImportPlan {
   const existingTasksById = new Map(existingTasks.map(task => [task.id, task]));
   const matches = matchExercises(entries, {...context, existingTasksById});
-  const foreignKeys = listForeignTaskKeys(entries, existingTasks);
+  const foreignExerciseIds = indexForeignExerciseIds(entries, existingTasks);
 
   const exercisesByKey = new Map<string, PlannedExercise>();
   const newEntries: ImportEntry[] = [];
@@ -44,7 +44,7 @@ export function createImportPlan({entries, existingTasks, ...context}: PlanInput
       continue;
     }
     const exerciseId = match.exercise?.id ?? match.customExerciseId;
-    if (foreignKeys.has(getTaskKey(entry.startedAt, exerciseId))) {
+    if (foreignExerciseIds.get(entry.startedAt)?.has(exerciseId)) {
       continue;
     }
     const planned = exercisesByKey.get(match.key) ?? {...match, entries: [], setCount: 0};
@@ -66,20 +66,21 @@ export function createImportPlan({entries, existingTasks, ...context}: PlanInput
 }
 
 /**
- * Identifies by start and exercise the imported tasks whose ids are not in the file. An id differs
+ * Returns, by start, the exercises of the imported tasks whose ids are not in the file. An id differs
  * if the other app renamed the exercise, or if the task was restored from another account.
  */
-function listForeignTaskKeys(
+function indexForeignExerciseIds(
   entries: readonly ImportEntry[],
   existingTasks: readonly DailyTask[],
-): Set<string> {
+): Map<number | undefined, Set<string>> {
   const fileTaskIds = new Set(entries.map(({taskId}) => taskId));
-  const foreignTasks = existingTasks.filter(({id, importId}) => importId && !fileTaskIds.has(id));
-  return new Set(foreignTasks.map(task => getTaskKey(task.startedAt, task.exerciseId)));
-}
-
-function getTaskKey(startedAt: number | undefined, exerciseId: string): string {
-  return `${startedAt} ${exerciseId}`;
+  const idsByStart = new Map<number | undefined, Set<string>>();
+  for (const {id, importId, startedAt, exerciseId} of existingTasks) {
+    if (importId && !fileTaskIds.has(id)) {
+      idsByStart.set(startedAt, (idsByStart.get(startedAt) ?? new Set<string>()).add(exerciseId));
+    }
+  }
+  return idsByStart;
 }
 
 function countSets(entries: readonly ImportEntry[]): number {

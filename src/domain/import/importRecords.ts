@@ -40,6 +40,7 @@ function createImportedTask(
 ): DailyTask {
   const {workout, startedAt} = entry;
   const {setLogs, effort, identity} = entry.exercise;
+  const {actualSets, actualReps, actualSeconds, actualWeightKg} = summarizeSetLogs(setLogs);
   return {
     id: entry.taskId,
     updatedAt: 0,
@@ -61,7 +62,10 @@ function createImportedTask(
     // In Tickset's own CSV, a task without a workout name was added manually.
     workoutName: workout.name || (identity ? undefined : defaultWorkoutName),
     importId,
-    ...summarizeSetLogs(setLogs),
+    actualSets,
+    actualReps,
+    actualSeconds,
+    actualWeightKg,
   };
 }
 

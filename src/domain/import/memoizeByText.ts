@@ -1,13 +1,17 @@
-/** Caches `compute` by its argument. The cells of an export repeat a small number of values. */
+/**
+ * Caches `compute` by its argument. The cells of a column repeat a small number of values, and most
+ * equal the cell above, which a comparison finds without hashing.
+ */
 export function memoizeByText<T>(compute: (text: string) => T): (text: string) => T {
-  const results = new Map<string, T>();
+  const entries = new Map<string, {text: string; result: T}>();
+  let lastEntry: {text: string; result: T} | undefined;
   return text => {
-    const cachedResult = results.get(text);
-    if (cachedResult !== undefined) {
-      return cachedResult;
+    let entry = lastEntry?.text === text ? lastEntry : entries.get(text);
+    if (!entry) {
+      entry = {text, result: compute(text)};
+      entries.set(text, entry);
     }
-    const result = compute(text);
-    results.set(text, result);
-    return result;
+    lastEntry = entry;
+    return entry.result;
   };
 }

@@ -4,6 +4,8 @@ export type DecimalSeparator = '.' | ',';
 
 const MAX_CELL_LENGTH = 40;
 const MAX_WORKOUT_SECONDS = 7 * 24 * 60 * 60;
+/** A value at its limit may exceed it by this much after a unit conversion. */
+const LIMIT_TOLERANCE = 0.001;
 const PLAIN_NUMBER = /^(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
 /** `1,250` and `1.250` are 1250 in one locale and 1.25 in another. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
@@ -46,6 +48,14 @@ export function parseNumberCell(
     throw new RowError('invalidNumber', cell);
   }
   return Number(cell.replace(/\D/g, '')) / 10 ** (groupedMatch[2]?.length ?? 0);
+}
+
+/** Throws `RowError` with `cell` if `value` exceeds `limit` by more than a rounding error. */
+export function clampToLimit(value: number, limit: number, cell: string): number {
+  if (!(value <= limit + LIMIT_TOLERANCE)) {
+    throw new RowError('outOfRange', cell);
+  }
+  return Math.min(value, limit);
 }
 
 /** Returns the seconds of `H:MM:SS` or `1h 5m 20s`; undefined for any other text. */

@@ -32,13 +32,11 @@ export function* parseWorkoutCsvInSteps(
   const collector = new WorkoutCollector(layout.columns.setOrder !== undefined);
   const rejectedRows: RejectedRow[] = [];
 
-  function collectRow({cells, lineNumber}: CsvRow): void {
+  function collectRow({cells}: CsvRow): void {
     if (!cells) {
       throw new RowError('malformedQuotes');
     }
-    const setRow = isFillerRow(cells, layout)
-      ? null
-      : reader.readRow(alignRow(cells, layout), lineNumber);
+    const setRow = isFillerRow(cells, layout) ? null : reader.readRow(alignRow(cells, layout));
     if (setRow) {
       collector.addRow(setRow);
     }
@@ -49,6 +47,10 @@ export function* parseWorkoutCsvInSteps(
       try {
         collectRow(row);
       } catch (error) {
+        if (error instanceof ImportError) {
+          // A cell parser does not know its line.
+          throw new ImportError(error.code, error.value, error.lineNumber ?? row.lineNumber);
+        }
         if (!(error instanceof RowError)) {
           throw error;
         }

@@ -4,17 +4,15 @@ import {ImportError} from './importError';
 import {createMonthLookup, type MonthLookup} from './monthNames';
 
 /** Returns null for an invalid date. Throws `ImportError` if the file leaves it ambiguous. */
-export type DateReader = (cell: string, lineNumber: number) => LocalTime | null;
+type DateParser = (cell: string) => LocalTime | null;
 
 interface MonthAndDay {
   month: number;
   day: number;
 }
 
-/** Returns a memoised reader, because every row of a workout repeats its date. */
-export function createDateReader(getConventions: () => FileConventions): DateReader {
+export function createDateParser(getConventions: () => FileConventions): DateParser {
   const lookUpMonth = createMonthLookup();
-  const timesByCell = new Map<string, LocalTime | null>();
 
   function listReadings(parts: DateParts): MonthAndDay[] {
     if (parts.kind === 'resolved') {
@@ -30,7 +28,7 @@ export function createDateReader(getConventions: () => FileConventions): DateRea
     return isDayFirst === undefined ? [dayFirst, monthFirst] : [isDayFirst ? dayFirst : monthFirst];
   }
 
-  function parseDate(cell: string, lineNumber: number): LocalTime | null {
+  return cell => {
     const parts = splitDateCell(cell);
     if (!parts) {
       return null;
@@ -41,19 +39,10 @@ export function createDateReader(getConventions: () => FileConventions): DateRea
       ),
     );
     if (otherDate) {
-      throw new ImportError('ambiguousDate', cell, lineNumber);
+      throw new ImportError('ambiguousDate', cell);
     }
     const {time} = parts;
     return date ? {date, time, epochMs: Date.parse(`${date}T${time ?? '12:00'}`)} : null;
-  }
-
-  return (cell, lineNumber) => {
-    let localTime = timesByCell.get(cell);
-    if (localTime === undefined) {
-      localTime = parseDate(cell, lineNumber);
-      timesByCell.set(cell, localTime);
-    }
-    return localTime;
   };
 }
 
