@@ -10,7 +10,7 @@ import {
   TEST_DATE,
 } from '../../test/support/records';
 import {addDays, listDates} from '../domain/dates';
-import {addTasksToSummary, createEmptySummary} from '../domain/historySummary';
+import {addTasksToSummary, createEmptySummary, packSummary} from '../domain/historySummary';
 import type {RecordChanges} from '../models/collections';
 import {openLocalStore, type OpenedStore} from './openLocalStore';
 import {getUserKey} from './storageKeys';
@@ -258,7 +258,7 @@ describe('the summary', () => {
       endDate: addDays(expectedStartDate, -1),
     });
     expect(recentStartDate).toBe(expectedStartDate);
-    expect(summary).toEqual(addTasksToSummary(createEmptySummary(), oldTasks));
+    expect(summary).toEqual(packSummary(addTasksToSummary(createEmptySummary(), oldTasks)));
     expect(weeks[recentStartDate]).toBeDefined();
   }
 

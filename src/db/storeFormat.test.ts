@@ -3,7 +3,7 @@ import {createMemoryStorage} from '../../dev/standIns/storage';
 import formatOneEntries from '../../test/fixtures/store/format-1.json';
 import {addCleanup} from '../../test/support/cleanup';
 import {TEST_DATE} from '../../test/support/records';
-import {addTasksToSummary, createEmptySummary} from '../domain/historySummary';
+import {addTasksToSummary, createEmptySummary, packSummary} from '../domain/historySummary';
 import {RESIDENT_COLLECTIONS} from './partitions';
 import {readLastUser} from './lastUser';
 import {openLocalStore} from './openLocalStore';
@@ -37,7 +37,9 @@ test('holds the summary that the current code would compute', async () => {
   const store = await openFormatOneStore();
   const [oldTask] = await store.readTasks();
 
-  expect(store.getSnapshot().summary).toEqual(addTasksToSummary(createEmptySummary(), [oldTask]));
+  expect(store.getSnapshot().summary).toEqual(
+    packSummary(addTasksToSummary(createEmptySummary(), [oldTask])),
+  );
 });
 
 test.each(RESIDENT_COLLECTIONS)(

@@ -1,6 +1,11 @@
 import {z} from 'zod/v3';
 import {addDays, getWeekStart, listWeekStarts} from '../domain/dates';
-import {addTasksToSummary, createEmptySummary, type HistorySummary} from '../domain/historySummary';
+import {
+  addTasksToSummary,
+  createEmptySummary,
+  packSummary,
+  type HistorySummary,
+} from '../domain/historySummary';
 import type {Clock} from '../lib/clock';
 import type {Enqueue} from '../lib/serialQueue';
 import type {KeyValueStorage} from '../lib/storage';
@@ -19,7 +24,7 @@ const summaryStateSchema = z.object({
   /** The summary covers the tasks before this Monday. */
   endDate: dateSchema,
   isStale: z.boolean(),
-  summary: z.custom<HistorySummary>(value => typeof value === 'object' && value !== null),
+  summary: z.custom<HistorySummary>(value => typeof value?.packedResults === 'object'),
 });
 type SummaryState = z.infer<typeof summaryStateSchema>;
 
@@ -100,7 +105,7 @@ export async function openSummaryCache(
     await enqueue(async () => {
       if (draft === ownDraft) {
         await loadRecentWeeks(endDate);
-        state = ownDraft;
+        state = {...ownDraft, summary: packSummary(ownDraft.summary)};
         // A summary that lacks a corrupt week is stored as stale, so that a restart rebuilds it.
         // If this write fails, the stored state is still valid and the next start recomputes.
         await saveState({...state, isStale: partitions.corruptIds.size > 0}).catch(() => undefined);

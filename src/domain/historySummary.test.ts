@@ -1,13 +1,18 @@
 import {createDoneTask} from '../../test/support/records';
 import {addDays} from './dates';
-import {addTasksToSummary, createEmptySummary} from './historySummary';
+import {
+  addTasksToSummary,
+  createEmptySummary,
+  getProgressionResults,
+  packSummary,
+} from './historySummary';
 
 /** Returns the progression keys that remain after one done task a day. */
 function listRemainingKeys(...taskFields: {progressionKey: string; enrollmentId?: string}[]) {
   const tasks = taskFields.map((fields, index) =>
     createDoneTask({...fields, date: addDays('2026-03-02', index)}),
   );
-  return Object.keys(addTasksToSummary(createEmptySummary(), tasks).progressionResults);
+  return Object.keys(packSummary(addTasksToSummary(createEmptySummary(), tasks)).packedResults);
 }
 
 test('keeps every result of the latest enrollment', () => {
@@ -38,4 +43,35 @@ test.each([
   );
 
   expect(keys).toEqual(['squat', 'press']);
+});
+
+test('adds a result to a packed one', () => {
+  const packedSummary = packSummary(
+    addTasksToSummary(createEmptySummary(), [
+      createDoneTask({progressionKey: 'squat', date: '2026-03-02'}),
+    ]),
+  );
+
+  const summary = addTasksToSummary(packedSummary, [
+    createDoneTask({progressionKey: 'squat', date: '2026-03-04'}),
+  ]);
+
+  expect(getProgressionResults(summary, 'squat')).toMatchObject([
+    {date: '2026-03-02'},
+    {date: '2026-03-04'},
+  ]);
+});
+
+test('drops the packed results of an enrollment when the next one starts', () => {
+  const packedSummary = packSummary(
+    addTasksToSummary(createEmptySummary(), [
+      createDoneTask({progressionKey: 'squat', enrollmentId: 'first', date: '2026-03-02'}),
+    ]),
+  );
+
+  const summary = addTasksToSummary(packedSummary, [
+    createDoneTask({progressionKey: 'press', enrollmentId: 'second', date: '2026-03-04'}),
+  ]);
+
+  expect(getProgressionResults(summary, 'squat')).toEqual([]);
 });

@@ -2,15 +2,9 @@ import type {DailyTask} from '../models/dailyTask';
 import {addTaskToEnrollmentSummary, type EnrollmentSummary} from './enrollmentSummary';
 import {addSetsToBests, type PersonalBests} from './personalBests';
 import {isReducedLoad} from './prescription';
-import type {CompletedTask} from './progression';
 import {getBestOneRepMax} from './sets';
 import {extendStreak, type Streak} from './streak';
-
-/** A done task, reduced to what later targets depend on. */
-export interface TaskResult extends CompletedTask {
-  date: string;
-  sessionIndex?: number;
-}
+import {packResults, unpackResults, type TaskResult} from './taskResults';
 
 export interface ExerciseSummary {
   doneCount: number;
@@ -29,8 +23,13 @@ export interface HistorySummary {
   longestStreakLength: number;
   /** By exercise id. */
   exercises: Record<string, ExerciseSummary>;
-  /** The last two results by progression key, oldest first. */
-  progressionResults: Record<string, TaskResult[]>;
+  /**
+   * By progression key, the results at the time of `packSummary`. Launch parses the stored summary,
+   * and as text the many keys that it does not need cost little. Use `getProgressionResults`.
+   */
+  packedResults: Readonly<Record<string, string>>;
+  /** By progression key, the results that have changed since. Empty if they were dropped. */
+  changedResults: Record<string, TaskResult[]>;
   /** The progression keys that only the sessions of the latest enrollment have used. */
   programOnlyKeys: string[];
   /** By enrollment id. */
@@ -42,7 +41,8 @@ export function createEmptySummary(): HistorySummary {
     doneTaskCount: 0,
     longestStreakLength: 0,
     exercises: {},
-    progressionResults: {},
+    packedResults: {},
+    changedResults: {},
     programOnlyKeys: [],
     enrollments: {},
   };
@@ -59,7 +59,7 @@ export function addTasksToSummary(
   const result: HistorySummary = {
     ...summary,
     exercises: {...summary.exercises},
-    progressionResults: {...summary.progressionResults},
+    changedResults: {...summary.changedResults},
     enrollments: {...summary.enrollments},
   };
   for (const task of [...tasks].sort(compareByCompletion)) {
@@ -79,6 +79,28 @@ export function addTasksToSummary(
   return result;
 }
 
+/** Returns the last two results of `progressionKey`, oldest first. */
+export function getProgressionResults(
+  {changedResults, packedResults}: HistorySummary,
+  progressionKey: string,
+): TaskResult[] {
+  const packedText = packedResults[progressionKey];
+  return changedResults[progressionKey] ?? (packedText ? unpackResults(packedText) : []);
+}
+
+/** Returns an equivalent summary in the form that is stored. */
+export function packSummary(summary: HistorySummary): HistorySummary {
+  const packedResults = {...summary.packedResults};
+  for (const [progressionKey, results] of Object.entries(summary.changedResults)) {
+    if (results.length > 0) {
+      packedResults[progressionKey] = packResults(results);
+    } else {
+      delete packedResults[progressionKey];
+    }
+  }
+  return {...summary, packedResults, changedResults: {}};
+}
+
 type CompletionOrder = Pick<DailyTask, 'date' | 'completedAt' | 'position'>;
 
 /** Orders by date, then by completion time with unfinished tasks last, then by position. */
@@ -94,11 +116,11 @@ export function compareByCompletion(first: CompletionOrder, second: CompletionOr
 
 /**
  * An enrollment ignores the results from before its start, so an earlier program's are never read
- * again. Keeping them would add about 40 KB a program to what every launch parses.
+ * again. Keeping them would add about 10 KB a program to what every launch parses.
  */
 function dropProgramOnlyResults(summary: HistorySummary): void {
   for (const progressionKey of summary.programOnlyKeys) {
-    delete summary.progressionResults[progressionKey];
+    summary.changedResults[progressionKey] = [];
   }
   summary.programOnlyKeys = [];
 }
@@ -123,10 +145,8 @@ function addDoneTask(summary: HistorySummary, task: DailyTask): void {
     bests: addSetsToBests(exercise?.bests ?? {}, setLogs),
   };
   if (progressionKey) {
-    const lastResult = summary.progressionResults[progressionKey]?.at(-1);
-    summary.progressionResults[progressionKey] = lastResult
-      ? [lastResult, taskResult]
-      : [taskResult];
+    const lastResult = getProgressionResults(summary, progressionKey).at(-1);
+    summary.changedResults[progressionKey] = lastResult ? [lastResult, taskResult] : [taskResult];
     if (!task.enrollmentId) {
       summary.programOnlyKeys = summary.programOnlyKeys.filter(key => key !== progressionKey);
     } else if (!lastResult) {

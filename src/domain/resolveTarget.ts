@@ -2,11 +2,12 @@ import {MAX_EFFORT} from '../models/dailyTask';
 import type {Exercise} from '../models/exercise';
 import type {UnitSystem} from '../models/profile';
 import {MAX_WEIGHT_KG, type Target} from '../models/target';
-import type {HistorySummary, TaskResult} from './historySummary';
+import {getProgressionResults, type HistorySummary} from './historySummary';
 import {getProgressionKey, type Prescription} from './prescription';
 import {getNextTarget, isSameTarget, type AdjustmentReason} from './progression';
 import {estimateOneRepMax, getCountedSets} from './sets';
 import {applyStep, floorToWeightStep} from './targetStep';
+import type {TaskResult} from './taskResults';
 
 /** Keeps a first attempt at a new rep range under the estimated maximum. */
 const STARTING_LOAD_RATIO = 0.9;
@@ -58,7 +59,7 @@ export function isWeightSuspicious(weightKg: number, target: Target): boolean {
 
 function getRelevantResults(prescription: Prescription, summary: HistorySummary): TaskResult[] {
   const {prescribedDate = '', blockStartIndex = 0} = prescription;
-  const results = summary.progressionResults[getProgressionKey(prescription)] ?? [];
+  const results = getProgressionResults(summary, getProgressionKey(prescription));
   return results.filter(
     ({date, sessionIndex = Infinity}) => date >= prescribedDate && sessionIndex >= blockStartIndex,
   );

@@ -1,6 +1,7 @@
 import type {DailyTask} from '../../models/dailyTask';
-import type {ExerciseSummary, TaskResult} from '../historySummary';
+import {getProgressionResults, type ExerciseSummary} from '../historySummary';
 import {summarizeExerciseBefore, type TaskHistory} from '../taskQueries';
+import type {TaskResult} from '../taskResults';
 
 /** What was logged before a task. */
 export interface PriorHistory {
@@ -17,6 +18,6 @@ export function getPriorHistory(history: TaskHistory, task: DailyTask): PriorHis
   const summary = summarizeExerciseBefore(history, task);
   return {
     exercise: summary.exercises[task.exerciseId],
-    lastSession: summary.progressionResults[task.progressionKey ?? '']?.at(-1),
+    lastSession: getProgressionResults(summary, task.progressionKey ?? '').at(-1),
   };
 }

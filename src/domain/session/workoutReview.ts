@@ -8,7 +8,7 @@ import {
   type PlanEntry,
   type TaskGroup,
 } from '../dayPlan';
-import {compareByCompletion} from '../historySummary';
+import {compareByCompletion, getProgressionResults} from '../historySummary';
 import {getProgressionKey} from '../prescription';
 import {isTargetHit, MAX_EASY_EFFORT} from '../progression';
 import {resolveTarget, type TargetChange} from '../resolveTarget';
@@ -47,7 +47,7 @@ export function getWorkoutReview(group: TaskGroup, context: PlanContext): Workou
       exercise,
       unitSystem: data.profile?.unit ?? 'metric',
     });
-    const isLatest = summary.progressionResults[task.progressionKey]?.at(-1)?.date === task.date;
+    const isLatest = getProgressionResults(summary, task.progressionKey).at(-1)?.date === task.date;
     if (task.status === 'done' && prescription.autoAdjust && isLatest) {
       review.tasks.push({entry, nextTarget: target, change, holdReason: getHoldReason(entry)});
     }
