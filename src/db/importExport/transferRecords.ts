@@ -29,7 +29,8 @@ export async function storeImport(
   onProgress: ProgressListener,
 ): Promise<void> {
   await store.write(() => ({customExercises}));
-  await writeTasks(store, dailyTasks, onProgress);
+  // The latest sessions go first, because they set the targets if the import is interrupted.
+  await writeTasks(store, [...dailyTasks].reverse(), onProgress);
 }
 
 /** Removes the records of an import, and the badges that only they had earned. */

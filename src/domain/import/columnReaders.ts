@@ -8,7 +8,7 @@ import {isDocumentId} from './documentIds';
 import {detectConventions, type FileConventions} from './fileConventions';
 import {unescapeFormula} from './formulaEscape';
 import {RowError} from './importError';
-import {memoizeByText} from './memoizeByText';
+import {memoizeByText, memoizeLastText} from './memoizeByText';
 import {
   clampToLimit,
   parseDurationText,
@@ -19,6 +19,8 @@ import {convertRpeToEffort, parseRowKind, type RowKind} from './setKinds';
 import {DISTANCE_UNITS, parseUnitCell, WEIGHT_UNITS} from './unitFactors';
 
 const MAX_RPE = 10;
+/** Their values do not recur after the rows of one task, so that a full cache would only cost. */
+const TASK_COLUMNS: readonly ColumnName[] = ['taskId', 'startedAt', 'completedAt'];
 
 export type Cells = readonly string[];
 
@@ -69,7 +71,7 @@ export function createColumnReaders(text: string, layout: CsvLayout): ColumnRead
       const emptyValue = parse('');
       return () => emptyValue;
     }
-    const parseOnce = memoizeByText(parse);
+    const parseOnce = TASK_COLUMNS.includes(column) ? memoizeLastText(parse) : memoizeByText(parse);
     return cells => parseOnce(cells[index] ?? '');
   }
 

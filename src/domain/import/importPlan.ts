@@ -13,6 +13,8 @@ export interface PlannedExercise extends ExerciseMatch {
 export interface ImportPlan {
   /** Unmatched names first, then by descending set count. */
   exercises: PlannedExercise[];
+  /** The entries of `exercises`, oldest first. */
+  entries: ImportEntry[];
   workoutCount: number;
   setCount: number;
   /** The sets of the file that the history already has. */
@@ -54,13 +56,15 @@ export function createImportPlan({entries, existingTasks, ...context}: PlanInput
     newEntries.push(entry);
   }
 
+  const setCount = countSets(newEntries);
   const startDate = newEntries[0]?.workout.date;
   const endDate = newEntries.at(-1)?.workout.date;
   return {
     exercises: [...exercisesByKey.values()].sort(compareForReview),
+    entries: newEntries,
     workoutCount: new Set(newEntries.map(({workout}) => workout)).size,
-    setCount: countSets(newEntries),
-    existingSetCount: countSets(entries) - countSets(newEntries),
+    setCount,
+    existingSetCount: countSets(entries) - setCount,
     dateRange: startDate && endDate ? {startDate, endDate} : undefined,
   };
 }

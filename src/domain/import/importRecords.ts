@@ -9,7 +9,7 @@ import type {ImportPlan, PlannedExercise} from './importPlan';
 
 export interface ImportRecords {
   customExercises: CustomExercise[];
-  /** Newest first, so that the latest sessions are stored first. */
+  /** Oldest first. */
   dailyTasks: DailyTask[];
 }
 
@@ -20,16 +20,17 @@ interface RecordOptions {
 }
 
 export function createImportRecords(
-  {exercises}: ImportPlan,
+  {exercises, entries}: ImportPlan,
   options: RecordOptions,
 ): ImportRecords {
+  const exercisesByKey = new Map(exercises.map(planned => [planned.key, planned]));
   return {
     customExercises: exercises
       .filter(({exercise}) => !exercise)
       .map(planned => createImportedExercise(planned, options.importId)),
-    dailyTasks: exercises
-      .flatMap(planned => planned.entries.map(entry => createImportedTask(entry, planned, options)))
-      .sort((a, b) => Number(a.date < b.date) - Number(a.date > b.date) || a.position - b.position),
+    dailyTasks: entries.map(entry =>
+      createImportedTask(entry, exercisesByKey.get(entry.matchKey)!, options),
+    ),
   };
 }
 

@@ -1,17 +1,27 @@
-/**
- * Caches `compute` by its argument. The cells of a column repeat a small number of values, and most
- * equal the cell above, which a comparison finds without hashing.
- */
-export function memoizeByText<T>(compute: (text: string) => T): (text: string) => T {
-  const entries = new Map<string, {text: string; result: T}>();
-  let lastEntry: {text: string; result: T} | undefined;
+type TextFunction<T> = (text: string) => T;
+
+/** Caches `compute` for its last argument only. Most cells equal the cell above. */
+export function memoizeLastText<T>(compute: TextFunction<T>): TextFunction<T> {
+  let lastText: string | undefined;
+  let lastResult: T;
   return text => {
-    let entry = lastEntry?.text === text ? lastEntry : entries.get(text);
-    if (!entry) {
-      entry = {text, result: compute(text)};
-      entries.set(text, entry);
+    if (text !== lastText) {
+      lastResult = compute(text);
+      lastText = text;
     }
-    lastEntry = entry;
-    return entry.result;
+    return lastResult;
   };
+}
+
+/** Caches `compute` for every argument. Most columns repeat a small number of values. */
+export function memoizeByText<T>(compute: TextFunction<T>): TextFunction<T> {
+  const results = new Map<string, T>();
+  return memoizeLastText(text => {
+    let result = results.get(text);
+    if (result === undefined) {
+      result = compute(text);
+      results.set(text, result);
+    }
+    return result;
+  });
 }

@@ -80,5 +80,8 @@ function normalizeText(text: string): string {
   if (text.includes('\0')) {
     throw new ImportError('notText');
   }
-  return text.replace(/^\uFEFF/, '').replace(/\r\n?/g, '\n');
+  return text
+    .replace(/^\uFEFF/, '')
+    .replaceAll('\r\n', '\n')
+    .replaceAll('\r', '\n');
 }

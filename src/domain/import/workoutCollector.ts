@@ -1,4 +1,5 @@
 import {MAX_SETS} from '../../models/target';
+import {memoizeByText} from './memoizeByText';
 import type {ParsedExercise, ParsedWorkout} from './parsedExport';
 import type {SetRow} from './setRowReader';
 
@@ -16,6 +17,7 @@ interface WorkoutEntry {
 /** Groups set rows into workouts and exercises. Identical rows are separate sets. */
 export class WorkoutCollector {
   private readonly entriesByStart = new Map<number, Map<string, WorkoutEntry>>();
+  private readonly getLowerCase = memoizeByText(name => name.toLowerCase());
   private readonly hasSetOrder: boolean;
 
   constructor(hasSetOrder: boolean) {
@@ -75,7 +77,7 @@ export class WorkoutCollector {
   }
 
   private getBlock({workout, blocksByKey}: WorkoutEntry, row: SetRow): ExerciseBlock {
-    const key = row.identity?.taskId ?? row.exerciseName.toLowerCase();
+    const key = row.identity?.taskId ?? this.getLowerCase(row.exerciseName);
     const block = blocksByKey.get(key);
     if (block && this.continuesBlock(workout, block, row)) {
       return block;
