@@ -6,6 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {BottomBar} from './BottomBar';
 import {IconButton} from './IconButton';
 import {ChevronLeft} from './icons';
+import {ScreenBody} from './ScreenBody';
 import {ScreenFrame} from './ScreenFrame';
 import {Text} from './Text';
 import {useIsKeyboardVisible} from './useIsKeyboardVisible';
@@ -42,6 +43,7 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const body = <ScreenBody>{children}</ScreenBody>;
   return (
     <ScreenFrame background={background}>
       <View className="flex-1 gap-2.5 px-2.5">
@@ -70,10 +72,10 @@ export function Screen({
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}
               contentContainerClassName="grow gap-2.5">
-              {children}
+              {body}
             </ScrollView>
           ) : (
-            <View className="flex-1 gap-2.5">{children}</View>
+            <View className="flex-1 gap-2.5">{body}</View>
           )}
         </View>
       </View>

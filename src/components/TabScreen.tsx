@@ -3,6 +3,7 @@ import {useScrollToTop} from '@react-navigation/native';
 import {useContext, useRef, type ReactElement, type ReactNode} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {ScreenBody} from './ScreenBody';
 import {ScreenFrame} from './ScreenFrame';
 import {Text} from './Text';
 
@@ -45,6 +46,7 @@ export function TabScreen({
   const clippedHeight = Math.min(tabBarOffset, clearance - CARD_GAP);
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
+  const body = <ScreenBody>{children}</ScreenBody>;
   return (
     <ScreenFrame background="gradient">
       <View className="mb-2 min-h-[52px] flex-row items-center gap-2 pl-6 pr-3.5">
@@ -72,11 +74,11 @@ export function TabScreen({
               keyboardShouldPersistTaps="handled"
               showsVerticalScrollIndicator={false}>
               <View className="gap-2.5" style={{paddingBottom: clearance}}>
-                {children}
+                {body}
               </View>
             </ScrollView>
           ) : (
-            <View className="flex-1 gap-2.5">{children}</View>
+            <View className="flex-1 gap-2.5">{body}</View>
           )}
         </View>
       </View>

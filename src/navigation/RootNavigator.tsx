@@ -12,7 +12,7 @@ import {profileRoutes} from '../screens/profile/routes';
 import {progressRoutes} from '../screens/progress/routes';
 import {sessionRoutes} from '../screens/session/routes';
 import {workoutsRoutes} from '../screens/workouts/routes';
-import {renderScreenLayout} from './screenLayout';
+import {renderLaunchLayout, renderScreenLayout} from './screenLayout';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
 
@@ -51,7 +51,7 @@ export function RootNavigator(): ReactElement {
       screenListeners={{state: hideToastOnPush}}
       screenLayout={renderScreenLayout}
       screenOptions={SCREEN_OPTIONS}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Tabs" component={TabNavigator} layout={renderLaunchLayout} />
       {STACK_ROUTES.map(route => (
         <Stack.Screen key={route.name} {...route} />
       ))}

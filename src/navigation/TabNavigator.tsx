@@ -6,7 +6,7 @@ import {getProgressTab} from '../screens/progress/routes';
 import {getTodayTab} from '../screens/today/routes';
 import {getWorkoutsTab} from '../screens/workouts/routes';
 import {FloatingTabBar} from './FloatingTabBar';
-import {renderScreenLayout} from './screenLayout';
+import {renderLaunchLayout, renderScreenLayout} from './screenLayout';
 import type {TabParamList} from './types';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -21,7 +21,7 @@ export function TabNavigator(): ReactElement {
       tabBar={renderTabBar}
       screenLayout={renderScreenLayout}
       screenOptions={{headerShown: false, freezeOnBlur: true}}>
-      <Tab.Screen name="Today" getComponent={getTodayTab} />
+      <Tab.Screen name="Today" getComponent={getTodayTab} layout={renderLaunchLayout} />
       <Tab.Screen name="Workouts" getComponent={getWorkoutsTab} />
       <Tab.Screen name="Progress" getComponent={getProgressTab} />
       <Tab.Screen name="Coach" getComponent={getCoachTab} />

@@ -2,6 +2,7 @@ import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useContext, useDeferredValue, type PropsWithChildren, type ReactElement} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {CrashNotice} from '../components/CrashNotice';
+import {ScreenBodyScheduler} from '../components/ScreenBody';
 import {CurrentPlanContext} from '../hooks/tasks/usePlanContext';
 
 function ScreenCrashNotice(props: FallbackProps): ReactElement {
@@ -21,11 +22,20 @@ function ScreenPlanContextProvider({children}: PropsWithChildren): ReactElement 
   );
 }
 
+interface LayoutProps {
+  children: ReactElement;
+}
+
 /** Confines a render error to its screen, so that the rest of the app stays usable. */
-export function renderScreenLayout({children}: {children: ReactElement}): ReactElement {
+export function renderLaunchLayout({children}: LayoutProps): ReactElement {
   return (
     <ErrorBoundary FallbackComponent={ScreenCrashNotice}>
       <ScreenPlanContextProvider>{children}</ScreenPlanContextProvider>
     </ErrorBoundary>
   );
+}
+
+/** As `renderLaunchLayout`, for a screen that the user opens: its body follows its header. */
+export function renderScreenLayout({children}: LayoutProps): ReactElement {
+  return renderLaunchLayout({children: <ScreenBodyScheduler>{children}</ScreenBodyScheduler>});
 }

@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
+import {startTransition, useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {Button} from '../../components/Button';
@@ -46,8 +46,10 @@ export function HistoryScreen(): ReactElement {
   const emptyKey = selectedDate ? 'emptyDay' : 'emptyMonth';
 
   function changeMonth(nextMonthStart: string): void {
-    setMonthStart(nextMonthStart);
-    setSelectedDate(undefined);
+    startTransition(() => {
+      setMonthStart(nextMonthStart);
+      setSelectedDate(undefined);
+    });
   }
 
   function renderItem({item}: {item: HistoryItem}): ReactElement {

@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
 import {EmptyState} from '../../../components/EmptyState';
@@ -17,6 +16,8 @@ import {WorkoutCard} from './WorkoutCard';
 import {WorkoutMenu} from './WorkoutMenu';
 
 const PICTURE_SIZE = 130;
+const VISIBLE_CARD_COUNT = 4;
+const BATCH_CARD_COUNT = 2;
 
 export function MyWorkoutsPage({onBrowseLibrary}: {onBrowseLibrary(): void}): ReactElement {
   const clearance = useTabBarClearance();
@@ -36,7 +37,8 @@ export function MyWorkoutsPage({onBrowseLibrary}: {onBrowseLibrary(): void}): Re
 
   return (
     <>
-      <FlashList
+      {/* FlashList renders its first cards in a layout effect, which cannot yield to input. */}
+      <FlatList
         data={drafts}
         keyExtractor={({id}) => id}
         renderItem={({item}) => (
@@ -53,7 +55,8 @@ export function MyWorkoutsPage({onBrowseLibrary}: {onBrowseLibrary(): void}): Re
             <OfflineNotice />
           </View>
         }
-        maintainVisibleContentPosition={{disabled: true}}
+        initialNumToRender={VISIBLE_CARD_COUNT}
+        maxToRenderPerBatch={BATCH_CARD_COUNT}
         showsVerticalScrollIndicator={false}
       />
       {selectedDraft && openSheet?.kind === 'menu' && (
