@@ -1,7 +1,7 @@
 import type {RecordChanges} from '../models/collections';
 import type {Enrollment} from '../models/enrollment';
 import type {ProgramWithPlan} from '../models/program';
-import {createRandomId} from './ids';
+import {createTimeOrderedId} from './ids';
 import {createSessionWorkoutId} from './sessionWorkoutIds';
 import type {TrainingData} from './trainingData';
 import {getWorkoutChanges, type WorkoutChanges, type WorkoutContext} from './workoutRecords';
@@ -16,6 +16,17 @@ export function getOpenEnrollments(enrollments: readonly Enrollment[]): Enrollme
 }
 
 /**
+ * Returns the open enrollments other than the newest, which two offline devices can produce. The
+ * order uses only immutable fields, so every device selects the same ones.
+ */
+export function getSupersededEnrollments(enrollments: readonly Enrollment[]): Enrollment[] {
+  const getSortKey = ({startDate, id}: Enrollment): string => `${startDate}/${id}`;
+  return getOpenEnrollments(enrollments)
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1))
+    .slice(0, -1);
+}
+
+/**
  * Returns the records that start `program` today and leave any open enrollment. The sessions are
  * copied into the user's workouts, so that the enrollment needs no catalog or entitlement later.
  */
@@ -25,7 +36,7 @@ export function getEnrollmentChanges(
   context: EnrollmentContext,
 ): RecordChanges {
   const source = program.generatedFor ? 'ai' : 'program';
-  const enrollmentId = createRandomId();
+  const enrollmentId = createTimeOrderedId();
   const sessionChanges: WorkoutChanges[] = [];
   const workoutIndexes: number[] = [];
   for (const {sessions, weekCount} of program.blocks) {

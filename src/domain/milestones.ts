@@ -1,19 +1,29 @@
 import type {RecordChanges} from '../models/collections';
 import type {Enrollment} from '../models/enrollment';
 import {findNewBadges} from './badges';
+import {getSupersededEnrollments} from './enrollmentRecords';
 import {getEnrollmentProgress, type ProgramContext} from './programSessions';
 
 export type MilestoneChanges = Required<Pick<RecordChanges, 'userBadges' | 'enrollments'>>;
 
-/** Returns the badges to award and the enrollments whose completion has changed. */
+/** Returns the badges to award and the enrollments whose state has changed. */
 export function getMilestoneChanges(context: ProgramContext, now: number): MilestoneChanges {
   return {
     userBadges: findNewBadges(context).map(id => ({id, earnedAt: now})),
-    enrollments: context.data.enrollments.flatMap(enrollment => {
-      const state = getExpectedState(enrollment, context);
-      return state === enrollment.state ? [] : [{...enrollment, state}];
-    }),
+    enrollments: getChangedEnrollments(context),
   };
+}
+
+function getChangedEnrollments(context: ProgramContext): Enrollment[] {
+  const storedEnrollments = context.data.enrollments;
+  const enrollments = storedEnrollments.map(enrollment => ({
+    ...enrollment,
+    state: getExpectedState(enrollment, context),
+  }));
+  for (const enrollment of getSupersededEnrollments(enrollments)) {
+    enrollment.state = 'abandoned';
+  }
+  return enrollments.filter(({state}, index) => state !== storedEnrollments[index]?.state);
 }
 
 function getExpectedState(enrollment: Enrollment, context: ProgramContext): Enrollment['state'] {

@@ -7,8 +7,8 @@ import {useWriteRecords} from '../store/useWriteRecords';
 import {usePlanContext} from './usePlanContext';
 
 /**
- * Awards badges and completes enrollments after any change: a completion, an import, a pull or a
- * new day. Mount it once.
+ * Awards badges, and ends finished and superseded enrollments, after any change: a completion, an
+ * import, a pull or a new day. Mount it once.
  */
 export function useMilestones(onBadgesEarned: (codes: BadgeCode[]) => void): void {
   const {clock} = useServices();
