@@ -36,9 +36,13 @@ export function editTaskTarget(task: DailyTask, target: Target): DailyTask {
 
 /**
  * Returns `task` with `setLogs` and the `actual…` fields that summarize them. Logging a set ends
- * a skip, and the first set after an undo restarts `startedAt`.
+ * a skip, and the first set after an undo restarts `startedAt`. Removing the last set of a done
+ * task undoes it.
  */
 export function replaceSetLogs(task: DailyTask, setLogs: SetLog[], now: number): DailyTask {
+  if (task.status === 'done' && setLogs.length === 0) {
+    return reopenTask(task, []);
+  }
   const updatedTask = {...task, setLogs, ...summarizeSetLogs(setLogs)};
   if (task.status === 'done' || setLogs.length <= task.setLogs.length) {
     return updatedTask;

@@ -41,6 +41,19 @@ describe('logging sets', () => {
     expect(getCheckedStates()).toEqual([true, true, false]);
   });
 
+  test('unticking every set of a done task returns it to planned', async () => {
+    await renderOfflineApp(createSquatSeed([], {...SQUAT.target, sets: 1}));
+    await tickCheckbox('Complete Back squat');
+    await openTask('Back squat');
+
+    await pressCheckbox('Set 1 done');
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('checkbox', {name: 'Complete Back squat', checked: false}),
+    ).toBeOnTheScreen();
+  });
+
   test('Save logs the sets as shown and returns to Today', async () => {
     await renderSquat();
     await typeText('Set 1 weight', '62,5');
