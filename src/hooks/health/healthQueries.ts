@@ -13,13 +13,6 @@ export const healthKeys = {
   writes: (source: HealthSource) => ['health', 'writes', source],
 } as const;
 
-/** Health queries read the phone's storage, so they run offline and change only on invalidation. */
-export const HEALTH_QUERY_OPTIONS = {
-  networkMode: 'always',
-  staleTime: Infinity,
-  retry: false,
-} as const;
-
 export function useHealthRepository(): HealthRepository {
   const {storage} = useServices();
   const {uid} = useStore();

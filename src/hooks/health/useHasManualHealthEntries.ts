@@ -1,11 +1,12 @@
 import {useQuery} from '@tanstack/react-query';
-import {HEALTH_QUERY_OPTIONS, healthKeys, useHealthRepository} from './healthQueries';
+import {LOCAL_QUERY_OPTIONS} from '../../lib/react-query/queryClient';
+import {healthKeys, useHealthRepository} from './healthQueries';
 
 /** Returns whether sign-out would erase entries that exist nowhere else. True if that is unreadable. */
 export function useHasManualHealthEntries(): boolean {
   const repository = useHealthRepository();
   const {data, isError} = useQuery({
-    ...HEALTH_QUERY_OPTIONS,
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: healthKeys.hasManualSamples,
     queryFn: () => repository.hasSamples('manual'),
   });

@@ -6,7 +6,8 @@ import {
   type ConnectionStatus,
 } from '../../db/health/readConnectionState';
 import type {HealthProvider} from '../../lib/health/healthStore';
-import {HEALTH_QUERY_OPTIONS, healthKeys, useHealthRepository} from './healthQueries';
+import {LOCAL_QUERY_OPTIONS} from '../../lib/react-query/queryClient';
+import {healthKeys, useHealthRepository} from './healthQueries';
 
 export type HealthStatus = ConnectionStatus | 'loading';
 
@@ -19,7 +20,7 @@ export function useHealthConnection(): HealthConnectionState {
   const {healthStore} = useServices();
   const repository = useHealthRepository();
   const {data, isError} = useQuery({
-    ...HEALTH_QUERY_OPTIONS,
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: healthKeys.connection,
     queryFn: () => readConnectionState(repository, healthStore),
   });

@@ -1,6 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {LOCAL_QUERY_OPTIONS} from '../../lib/react-query/queryClient';
 import type {HealthSample} from '../../models/healthSample';
-import {HEALTH_QUERY_OPTIONS, healthKeys, useHealthRepository} from './healthQueries';
+import {healthKeys, useHealthRepository} from './healthQueries';
 
 /**
  * Returns, oldest first, the samples from `startDate` on, or all of them. The result also has
@@ -11,7 +12,7 @@ export function useHealthSamples(startDate?: string): UseQueryResult<HealthSampl
   // Storage is partitioned by year, so callers within a year share one query.
   const yearStartDate = startDate && `${startDate.slice(0, 4)}-01-01`;
   return useQuery({
-    ...HEALTH_QUERY_OPTIONS,
+    ...LOCAL_QUERY_OPTIONS,
     queryKey: healthKeys.samples(yearStartDate),
     queryFn: () => repository.readSamples(yearStartDate),
     structuralSharing: false,

@@ -1,10 +1,9 @@
-import {useIsFocused} from '@react-navigation/native';
-import {keepPreviousData, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {UseQueryResult} from '@tanstack/react-query';
 import {useStore} from '../../contexts/StoreContext';
 import {addDays} from '../../domain/dates';
 import {compareByCompletion} from '../../domain/historySummary';
 import type {DailyTask} from '../../models/dailyTask';
-import {useStoreSelector} from '../store/useStoreSelector';
+import {useTaskQuery} from '../store/useTaskQuery';
 import {useToday} from '../useToday';
 
 const PAGE_DAYS = 364;
@@ -19,7 +18,6 @@ export function useExerciseTasks(
 ): UseQueryResult<DailyTask[]> {
   const store = useStore();
   const today = useToday();
-  const taskRevision = useStoreSelector(snapshot => snapshot.taskRevision);
 
   async function readExerciseTasks(): Promise<DailyTask[]> {
     const [firstWeekStart = today] = await store.listWeeks();
@@ -40,14 +38,5 @@ export function useExerciseTasks(
     return tasks.sort(compareByCompletion);
   }
 
-  return useQuery({
-    queryKey: ['exerciseTasks', exerciseId, minCount, today, taskRevision],
-    queryFn: readExerciseTasks,
-    enabled: useIsFocused(),
-    placeholderData: keepPreviousData,
-    networkMode: 'always',
-    staleTime: Infinity,
-    gcTime: 0,
-    retry: false,
-  });
+  return useTaskQuery(['exerciseTasks', exerciseId, minCount, today], readExerciseTasks);
 }
