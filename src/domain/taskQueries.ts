@@ -1,6 +1,6 @@
 import type {DailyTask} from '../models/dailyTask';
 import {getWeekStart} from './dates';
-import {addTasksToSummary, compareByCompletion, type HistorySummary} from './historySummary';
+import {addTasksToSummary, type HistorySummary} from './historySummary';
 import {isTargetOpen} from './taskUpdates';
 import type {TrainingData} from './trainingData';
 
@@ -38,18 +38,4 @@ export function summarizeThrough(history: TaskHistory, date: string): HistorySum
     history.summary,
     getRecentTasks(history).filter(task => task.date <= date),
   );
-}
-
-/**
- * Returns the summary as it was before `task`, with the same limit for old dates. Only the entries
- * of the task's own exercise are brought up to date.
- */
-export function summarizeExerciseBefore(history: TaskHistory, task: DailyTask): HistorySummary {
-  const earlierTasks = getRecentTasks(history).filter(
-    other =>
-      other.exerciseId === task.exerciseId &&
-      other.id !== task.id &&
-      compareByCompletion(other, task) < 0,
-  );
-  return addTasksToSummary(history.summary, earlierTasks);
 }

@@ -1,6 +1,14 @@
 import type {DailyTask} from '../../models/dailyTask';
-import type {ExerciseSummary, TaskResult} from '../historySummary';
-import {summarizeExerciseBefore, type TaskHistory} from '../taskQueries';
+import {getWeekStart} from '../dates';
+import {
+  addTasksToSummary,
+  compareByCompletion,
+  createEmptySummary,
+  type ExerciseSummary,
+  type HistorySummary,
+  type TaskResult,
+} from '../historySummary';
+import {getRecentTasks, type TaskHistory} from '../taskQueries';
 
 /** What was logged before a task. */
 export interface PriorHistory {
@@ -9,12 +17,37 @@ export interface PriorHistory {
   lastSession?: TaskResult;
 }
 
-/** Returns nothing for a task before `recentStartDate`, since the summary cannot be rewound. */
-export function getPriorHistory(history: TaskHistory, task: DailyTask): PriorHistory {
-  if (task.date < history.recentStartDate) {
+/**
+ * The summary cannot be rewound, so a task before `recentStartDate` needs its week loaded and
+ * `tasksBeforeWeek`, all tasks before that week. Without them the result is empty.
+ */
+export function getPriorHistory(
+  history: TaskHistory,
+  task: DailyTask,
+  tasksBeforeWeek?: readonly DailyTask[],
+): PriorHistory {
+  if (task.date >= history.recentStartDate) {
+    return summarizePriorTasks(history.summary, getRecentTasks(history), task);
+  }
+  if (!tasksBeforeWeek) {
     return {};
   }
-  const summary = summarizeExerciseBefore(history, task);
+  const weekTasks = history.weeks[getWeekStart(task.date)] ?? [];
+  return summarizePriorTasks(createEmptySummary(), [...tasksBeforeWeek, ...weekTasks], task);
+}
+
+function summarizePriorTasks(
+  baseSummary: HistorySummary,
+  tasks: readonly DailyTask[],
+  task: DailyTask,
+): PriorHistory {
+  const priorTasks = tasks.filter(
+    other =>
+      other.exerciseId === task.exerciseId &&
+      other.id !== task.id &&
+      compareByCompletion(other, task) < 0,
+  );
+  const summary = addTasksToSummary(baseSummary, priorTasks);
   return {
     exercise: summary.exercises[task.exerciseId],
     lastSession: summary.progressionResults[task.progressionKey ?? '']?.at(-1),

@@ -3,8 +3,12 @@ import {getPriorHistory, type PriorHistory} from '../../domain/session/taskHisto
 import type {DailyTask} from '../../models/dailyTask';
 import {useStoreSelector} from '../store/useStoreSelector';
 import {useStableValue} from '../useStableValue';
+import {useTasksBeforeWeek} from './useTasksBeforeWeek';
 
 export function usePriorHistory(task: DailyTask): PriorHistory {
   const data = useStoreSelector(snapshot => snapshot);
-  return useStableValue(useMemo(() => getPriorHistory(data, task), [data, task]));
+  const tasksBeforeWeek = useTasksBeforeWeek(task.date);
+  return useStableValue(
+    useMemo(() => getPriorHistory(data, task, tasksBeforeWeek), [data, task, tasksBeforeWeek]),
+  );
 }

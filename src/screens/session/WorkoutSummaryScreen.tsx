@@ -39,7 +39,7 @@ export function WorkoutSummaryScreen({
       footer={<Button label={t('common:actions.done')} onPress={navigation.goBack} />}>
       <WorkoutTotalsCard group={group} totals={totals} />
       <NewBadgesCard period={totals.period} />
-      <NewRecordsCard group={group} history={context.data} />
+      <NewRecordsCard date={date} group={group} history={context.data} />
       <UnratedTasksCard review={review} />
       {review.tasks.length + review.suggestions.length > 0 && (
         <Card title={t('review.title')} className="gap-[7px]">

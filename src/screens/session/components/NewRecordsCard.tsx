@@ -10,22 +10,26 @@ import type {TaskGroup} from '../../../domain/dayPlan';
 import {findNewRecords} from '../../../domain/session/records';
 import {getPriorHistory} from '../../../domain/session/taskHistory';
 import type {TaskHistory} from '../../../domain/taskQueries';
+import {useTasksBeforeWeek} from '../../../hooks/session/useTasksBeforeWeek';
 
 export function NewRecordsCard({
+  date,
   group,
   history,
 }: {
+  date: string;
   group: TaskGroup;
   history: TaskHistory;
 }): ReactElement | null {
   const {t} = useTranslation('session');
   const getRecordText = useRecordText();
+  const tasksBeforeWeek = useTasksBeforeWeek(date);
   const rows = group.entries
     .filter(({task}) => task.status === 'done')
     .map(({task, exercise}) => ({
       task,
       records: findNewRecords(
-        getPriorHistory(history, task).exercise?.bests ?? {},
+        getPriorHistory(history, task, tasksBeforeWeek).exercise?.bests ?? {},
         task.setLogs,
         exercise,
       ),
