@@ -41,7 +41,7 @@ export const TaskGroupCard = memo(function TaskGroupCardView({
 
   return (
     <Card className="gap-[7px] pt-2">
-      <View className="min-h-11 flex-row flex-wrap items-center gap-x-2">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center gap-x-2">
         <View className="min-w-36 flex-1">
           <Text variant="cardTitle" role="heading">
             {name}
