@@ -1,3 +1,4 @@
+import {TEST_DATE} from '../support/records';
 import {FULL_BODY_SEED} from '../support/trainingSeeds';
 import {setUpBrowser} from './support/setUpBrowser';
 
@@ -29,6 +30,17 @@ test('a swipe skips a task without opening it', async () => {
 
   await page.getByText('Push-up skipped').waitFor();
   expect(await page.getByRole('button', {name: 'Put Push-up back'}).isVisible()).toBe(true);
+});
+
+test('a swipe on the week shows the previous week', async () => {
+  const app = await openPreview({today: TEST_DATE});
+  await app.signInAsNewUser(FULL_BODY_SEED);
+  const {page} = app;
+
+  await app.swipe(page.getByRole('tab', {name: /^Tuesday/}), 'right');
+
+  await page.getByRole('button', {name: 'Back to today'}).waitFor();
+  expect(await page.getByText('31 Dec 2026').isVisible()).toBe(true);
 });
 
 test('two easy days by swipe raise Push-up to 3 × 11 while offline', async () => {

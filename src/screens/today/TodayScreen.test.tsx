@@ -215,6 +215,37 @@ describe('other days', () => {
     expect(screen.queryByRole('checkbox')).toBeNull();
   });
 
+  test.each([
+    ['Previous week', '31 Dec 2026'],
+    ['Next week', '14 Jan 2027'],
+  ])('reaches the %s with one tap from today', async (label, expectedDate) => {
+    await renderToday(createPushUpSeed());
+
+    await pressButton(label);
+
+    expect(await screen.findByText(expectedDate)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['right', '31 Dec 2026'],
+    ['left', '14 Jan 2027'],
+  ])('a swipe to the %s on the week shows %s', async (direction, expectedDate) => {
+    await renderToday(createPushUpSeed());
+
+    await fireSwipe('swipe-week', direction);
+
+    expect(await screen.findByText(expectedDate)).toBeOnTheScreen();
+  });
+
+  test('returns to today from another week', async () => {
+    await renderToday(createPushUpSeed());
+    await pressButton('Previous week');
+
+    await pressButton('Back to today');
+
+    expect(await screen.findByText('Thursday 7 January')).toBeOnTheScreen();
+  });
+
   test('moves to the new date at midnight', async () => {
     const app = await renderToday(createPushUpSeed());
 

@@ -13,13 +13,10 @@ import {Icon} from '../../../components/Icon';
 import {Check, SkipForward} from '../../../components/icons';
 import {Text} from '../../../components/Text';
 import {playHaptic} from '../../../lib/haptics';
+import {ACTIVATION_DISTANCE, RETURN_DURATION_MS, SCROLL_DISTANCE} from './swipeThresholds';
 
 const ACTION_DISTANCE = 88;
 const MAX_DISTANCE = 140;
-/** A drag that moves this far vertically first is a scroll. */
-const SCROLL_DISTANCE = 10;
-const ACTIVATION_DISTANCE = 16;
-const RETURN_DURATION_MS = 180;
 
 interface SwipeableRowProps {
   testID: string;

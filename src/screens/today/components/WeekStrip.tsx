@@ -10,6 +10,7 @@ import {addDays, getWeekStart, WEEKDAY_ORDER} from '../../../domain/dates';
 import type {PlanContext} from '../../../domain/dayPlan';
 import {getDayState, type DayState} from '../../../domain/dayStatus';
 import {useFormatters} from '../../../hooks/useFormatters';
+import {SwipeableWeek} from './SwipeableWeek';
 
 interface WeekStripProps {
   selectedDate: string;
@@ -17,36 +18,47 @@ interface WeekStripProps {
   onSelect(date: string): void;
 }
 
-/** The days of one week. The buttons for other weeks appear once another day is selected. */
+/** The days of one week. A swipe or a button selects the same weekday of an adjacent week. */
 export function WeekStrip({selectedDate, context, onSelect}: WeekStripProps): ReactElement {
   const {t} = useTranslation('today');
   const weekStart = getWeekStart(selectedDate);
+
+  function shiftWeek(weekCount: number): void {
+    onSelect(addDays(selectedDate, 7 * weekCount));
+  }
+
   return (
     <View>
-      <View className="-mx-2 flex-row">
-        {WEEKDAY_ORDER.map((weekday, index) => {
-          const date = addDays(weekStart, index);
-          return (
-            <DayButton
-              key={date}
-              date={date}
-              weekday={weekday}
-              state={getDayState(date, context)}
-              isSelected={date === selectedDate}
-              isToday={date === context.today}
-              onSelect={onSelect}
-            />
-          );
-        })}
-      </View>
-      {selectedDate !== context.today && (
-        <View className="flex-row items-center justify-between">
-          <IconButton
-            icon={ChevronLeft}
-            shape="small"
-            accessibilityLabel={t('week.previous')}
-            onPress={() => onSelect(addDays(selectedDate, -7))}
-          />
+      <SwipeableWeek onShiftWeek={shiftWeek}>
+        <View className="flex-row">
+          {WEEKDAY_ORDER.map((weekday, index) => {
+            const date = addDays(weekStart, index);
+            return (
+              <DayButton
+                key={date}
+                date={date}
+                weekday={weekday}
+                state={getDayState(date, context)}
+                isSelected={date === selectedDate}
+                isToday={date === context.today}
+                onSelect={onSelect}
+              />
+            );
+          })}
+        </View>
+      </SwipeableWeek>
+      <View className="-mx-1 -mt-1 flex-row items-center justify-between">
+        <IconButton
+          icon={ChevronLeft}
+          shape="small"
+          accessibilityLabel={t('week.previous')}
+          onPress={() => shiftWeek(-1)}
+        />
+        {selectedDate === context.today ? (
+          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.3}>
+            {t('week.current')}
+          </Text>
+        ) : (
           <Button
             label={t('week.backToToday')}
             variant="tinted"
@@ -54,14 +66,14 @@ export function WeekStrip({selectedDate, context, onSelect}: WeekStripProps): Re
             className="shrink"
             onPress={() => onSelect(context.today)}
           />
-          <IconButton
-            icon={ChevronRight}
-            shape="small"
-            accessibilityLabel={t('week.next')}
-            onPress={() => onSelect(addDays(selectedDate, 7))}
-          />
-        </View>
-      )}
+        )}
+        <IconButton
+          icon={ChevronRight}
+          shape="small"
+          accessibilityLabel={t('week.next')}
+          onPress={() => shiftWeek(1)}
+        />
+      </View>
     </View>
   );
 }
