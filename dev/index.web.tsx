@@ -12,6 +12,7 @@ import {isFirstDownloadDone} from './seed/firstDownload';
 import {blockRequestsWhileOffline} from './standIns/connectivity';
 import {blockClicksAfterDrag} from './standIns/dragClicks';
 import {createFontScaleStandIn} from './standIns/fontScale';
+import {enableMultilineInputGrowth} from './standIns/multilineInputs';
 
 // `?panel=hidden` hides the panel, and `?today=2027-01-11` fixes the date.
 const query = new URLSearchParams(window.location.search);
@@ -21,6 +22,7 @@ const services = createPreviewServices(ports, query.get('today') ?? undefined);
 const navigationRef = createNavigationContainerRef<RootStackParamList>();
 blockRequestsWhileOffline(services.connectivity, listEmulatorOrigins(ports));
 blockClicksAfterDrag();
+enableMultilineInputGrowth();
 
 window.tickset = {
   services,

@@ -112,6 +112,15 @@ test('keeps the draft and disables Send while offline', async () => {
   expect(screen.getByLabelText('Ask your coach')).toHaveDisplayValue('Squat tips?');
 });
 
+// On a phone, `numberOfLines` is a maximum, and without it the input grows up to its `maxHeight`.
+test('does not limit the line count of a short multi-line draft', async () => {
+  await renderChat();
+
+  fireEvent.changeText(screen.getByLabelText('Ask your coach'), 'Squat\nBench');
+
+  expect(screen.getByLabelText('Ask your coach').props.numberOfLines).toBeUndefined();
+});
+
 test('keeps a draft of over 2,000 characters and disables Send', async () => {
   await renderChat();
 

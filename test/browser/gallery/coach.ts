@@ -60,6 +60,14 @@ export const scenes: Scene[] = [
       await app.setOnline(false);
     },
   },
+  {
+    name: 'long-draft',
+    user: {isPro: true},
+    async prepare(app) {
+      await openChat(app);
+      await app.page.getByLabel('Ask your coach').fill('Tips for:\nSquat\nBench press');
+    },
+  },
   {name: 'generate-options', user, prepare: openGenerator},
   {
     name: 'generate-progress',

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View} from 'react-native';
+import {StyleSheet, TextInput, View} from 'react-native';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {IconButton} from '../../../components/IconButton';
 import {ArrowUp} from '../../../components/icons';
@@ -13,7 +13,6 @@ import {useTheme} from '../../../themes/useTheme';
 
 const QUICK_PROMPTS = ['swap', 'form', 'motivation', 'shorter', 'move', 'target'] as const;
 const LENGTH_WARNING = MAX_MESSAGE_LENGTH - 200;
-const SINGLE_LINE_LENGTH = 24;
 const LOW_MESSAGE_COUNT = 5;
 
 interface ComposerProps {
@@ -79,7 +78,6 @@ export function Composer({
         <View className="flex-row items-end gap-1">
           <TextInput
             multiline
-            numberOfLines={draft.length < SINGLE_LINE_LENGTH ? 1 : 3}
             aria-label={t('chat.input')}
             placeholder={t('chat.input')}
             placeholderTextColor={colors.textSecondary}
@@ -88,8 +86,8 @@ export function Composer({
             maxFontSizeMultiplier={1.6}
             value={draft}
             onChangeText={onChangeDraft}
-            className="max-h-28 min-h-11 flex-1 rounded-[22px] px-3.5 py-[11px]"
-            style={[TEXT_STYLES.body, {color: colors.textPrimary, outlineColor: colors.accent}]}
+            className="max-h-28 min-h-11 flex-1 rounded-[22px] px-3.5 py-3"
+            style={[styles.input, {color: colors.textPrimary, outlineColor: colors.accent}]}
           />
           <IconButton
             icon={ArrowUp}
@@ -104,3 +102,8 @@ export function Composer({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // No `lineHeight`: iOS adds the extra height above each line, which moves the text off center.
+  input: {fontFamily: TEXT_STYLES.body.fontFamily, fontSize: TEXT_STYLES.body.fontSize},
+});
