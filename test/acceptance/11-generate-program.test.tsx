@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {collection, getDocs} from 'firebase/firestore/lite';
 import {getOwnerFirestore} from '../../dev/seed/accounts';
 import {describeProgram} from '../../functions/src/coach/describeProgram';
@@ -74,6 +74,32 @@ test('Regenerate lowers the remaining count', async () => {
   await pressButton('Regenerate');
 
   expect(await screen.findByText('3 of 5 programs left today')).toBeOnTheScreen();
+});
+
+describe.each([
+  ['the Back button', () => pressButton('Back')],
+  ['the system back action', app => act(async () => app.navigationRef.goBack())],
+])('%s', (_, goBack) => {
+  test('returns from the edited options to the preview', async () => {
+    const app = await openGenerator();
+    await pressButton('Generate');
+    await pressButton('Edit');
+
+    await goBack(app);
+
+    expect(await screen.findByRole('button', {name: 'Accept'})).toBeOnTheScreen();
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  test('asks before it discards the preview', async () => {
+    const app = await openGenerator();
+    await pressButton('Generate');
+    await screen.findByRole('button', {name: 'Accept'});
+
+    await goBack(app);
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
 });
 
 test('Generate is disabled offline', async () => {

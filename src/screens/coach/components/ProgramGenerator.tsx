@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -35,7 +35,11 @@ export function ProgramGenerator(): ReactElement {
   const [isEditing, setIsEditing] = useState(true);
   const {control, handleSubmit, formState} = useTrainingForm(profile);
   const {result, isGenerating, failure, generateProgram} = useProgramGeneration();
-  const {discardDialog, allowLeaving} = useDiscardGuard(result !== undefined);
+  const canReturnToPreview = result !== undefined && isEditing && !isGenerating;
+  usePreventRemove(canReturnToPreview, () => setIsEditing(false));
+  const {discardDialog, allowLeaving} = useDiscardGuard(
+    result !== undefined && !canReturnToPreview,
+  );
   const status = useCoachStatus().data;
   const canGenerate = useIsOnline() && status?.remainingGenerationCount !== 0;
   const goalsError =
@@ -99,7 +103,6 @@ export function ProgramGenerator(): ReactElement {
     <Screen
       key="options"
       title={t('generate.title')}
-      onBack={result && (() => setIsEditing(false))}
       footer={
         <GenerationFooter
           status={status}
