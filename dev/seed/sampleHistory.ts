@@ -1,17 +1,20 @@
 import {exercises} from '../../content/exercises';
 import {addDays, getWeekday, listDates} from '../../src/domain/dates';
 import {createDerivedId} from '../../src/domain/ids';
-import {getProgressionKey, getWorkoutTaskPrescription} from '../../src/domain/prescription';
 import {getNextTarget, type CompletedTask} from '../../src/domain/progression';
+import {createScheduledTask} from '../../src/domain/scheduledTasks';
+import {createRandomFractions} from '../../src/domain/seededRandom';
 import {finishTask, replaceSetLogs, skipTask} from '../../src/domain/taskUpdates';
 import type {UserBadge} from '../../src/models/badge';
 import {MAX_EFFORT, type DailyTask} from '../../src/models/dailyTask';
+import {createExerciseMap} from '../../src/models/exercise';
 import type {Goal} from '../../src/models/goal';
 import type {Amount, SetLog, Target} from '../../src/models/target';
 import type {Workout, WorkoutTask} from '../../src/models/workout';
 import {SAMPLE_WORKOUTS, type SampleWorkout} from './sampleWorkouts';
 
 const SKIPPED_WORKOUT_RATE = 0.07;
+const RANDOM_SEED = 1;
 const TASK_DURATION_MS = 8 * 60_000;
 const SYNC_FIELDS = {updatedAt: 1, deleted: false};
 
@@ -31,9 +34,12 @@ export interface SampleHistory {
   userBadges: UserBadge[];
 }
 
-/** Returns a number in [0, 1) that depends only on `parts`. */
-function getPseudoRandom(...parts: (string | number)[]): number {
-  return parseInt(createDerivedId(...parts).slice(0, 8), 16) / 2 ** 32;
+interface WorkoutSimulation {
+  uid: string;
+  /** One a week. */
+  dates: string[];
+  skippedDates: string[];
+  getRandomFraction(): number;
 }
 
 function getLoad({weightKg, reps, seconds, distanceMeters}: Amount): number {
@@ -41,8 +47,13 @@ function getLoad({weightKg, reps, seconds, distanceMeters}: Amount): number {
 }
 
 /** Rates `target` against a capacity that grows quickly at first and then levels off. */
-function simulateEffort(target: Target, workoutTask: WorkoutTask, weekIndex: number): number {
-  const dailyVariation = 0.96 + 0.08 * getPseudoRandom(workoutTask.exerciseId, weekIndex);
+function simulateEffort(
+  target: Target,
+  workoutTask: WorkoutTask,
+  weekIndex: number,
+  randomFraction: number,
+): number {
+  const dailyVariation = 0.96 + 0.08 * randomFraction;
   const capacity = getLoad(workoutTask) * (1.1 + 0.25 * Math.log1p(weekIndex / 12));
   const intensity = getLoad(target) / (capacity * dailyVariation);
   return 2 + [0.9, 0.97, 1.06].filter(threshold => intensity > threshold).length;
@@ -61,43 +72,30 @@ function simulateSets({sets, ...amount}: Target, effort: number): SetLog[] {
 function simulateTasks(
   workout: Workout,
   workoutTask: WorkoutTask,
-  {uid, dates}: {uid: string; dates: string[]},
+  {uid, dates, skippedDates, getRandomFraction}: WorkoutSimulation,
 ): DailyTask[] {
-  const {exerciseId, position} = workoutTask;
-  const prescription = getWorkoutTaskPrescription(workoutTask);
+  const exerciseMap = createExerciseMap(exercises);
   const completedTasks: CompletedTask[] = [];
 
   return dates.map((date, weekIndex) => {
+    const plannedTask = createScheduledTask(workout, workoutTask, {
+      uid,
+      date,
+      exercises: exerciseMap,
+    });
     const {target} = getNextTarget({
-      prescribedTarget: prescription.target,
+      prescribedTarget: plannedTask.target,
       completedTasks,
       unitSystem: 'metric',
     });
-    const task: DailyTask = {
-      ...SYNC_FIELDS,
-      id: createDerivedId(uid, date, workoutTask.id),
-      date,
-      exerciseId,
-      exerciseName: exercises.find(({id}) => id === exerciseId)?.name ?? exerciseId,
-      position,
-      target,
-      isTargetEdited: false,
-      progressionKey: getProgressionKey(prescription),
-      status: 'planned',
-      setLogs: [],
-      workoutId: workout.id,
-      workoutTaskId: workoutTask.id,
-      workoutName: workout.name,
-    };
-    // The last week is always complete, so that there is a current streak.
-    const isLastWeek = weekIndex === dates.length - 1;
-    if (!isLastWeek && getPseudoRandom(workout.name, weekIndex) < SKIPPED_WORKOUT_RATE) {
+    const task = {...plannedTask, ...SYNC_FIELDS, target};
+    if (skippedDates.includes(date)) {
       return skipTask(task);
     }
-    const effort = simulateEffort(target, workoutTask, weekIndex);
+    const effort = simulateEffort(target, workoutTask, weekIndex, getRandomFraction());
     const setLogs = simulateSets(target, effort);
     completedTasks.push({target, setLogs, effort});
-    const startedAt = new Date(`${date}T18:00:00`).getTime() + position * TASK_DURATION_MS;
+    const startedAt = new Date(`${date}T18:00:00`).getTime() + task.position * TASK_DURATION_MS;
     const loggedTask = replaceSetLogs({...task, effort}, setLogs, startedAt);
     return finishTask(loggedTask, startedAt + TASK_DURATION_MS);
   });
@@ -106,6 +104,7 @@ function simulateTasks(
 function simulateWorkout(
   {name, daysBeforeToday, tasks}: SampleWorkout,
   {uid, today, weekCount}: SampleHistoryOptions,
+  getRandomFraction: () => number,
 ): {workout: Workout; workoutTasks: WorkoutTask[]; dailyTasks: DailyTask[]} {
   const startDate = addDays(today, -7 * weekCount);
   const firstDate = addDays(startDate, (7 - daysBeforeToday) % 7);
@@ -126,7 +125,11 @@ function simulateWorkout(
     autoAdjust: true,
     prescribedDate: startDate,
   }));
-  const dailyTasks = workoutTasks.flatMap(task => simulateTasks(workout, task, {uid, dates}));
+  // The last week is always complete, so that there is a current streak.
+  const skippedDates = dates.slice(0, -1).filter(() => getRandomFraction() < SKIPPED_WORKOUT_RATE);
+  const dailyTasks = workoutTasks.flatMap(task =>
+    simulateTasks(workout, task, {uid, dates, skippedDates, getRandomFraction}),
+  );
   return {workout, workoutTasks, dailyTasks};
 }
 
@@ -147,7 +150,10 @@ function getEarnedBadges(dailyTasks: DailyTask[]): UserBadge[] {
  * day" is due today, and the current streak is three days.
  */
 export function createSampleHistory(options: SampleHistoryOptions): SampleHistory {
-  const simulations = SAMPLE_WORKOUTS.map(workout => simulateWorkout(workout, options));
+  const getRandomFraction = createRandomFractions(RANDOM_SEED);
+  const simulations = SAMPLE_WORKOUTS.map(workout =>
+    simulateWorkout(workout, options, getRandomFraction),
+  );
   const dailyTasks = simulations
     .flatMap(simulation => simulation.dailyTasks)
     .sort((first, second) => first.date.localeCompare(second.date));

@@ -5,6 +5,7 @@ import {
   type MovementPattern,
 } from '../../models/exercise';
 import {hasRequiredEquipment} from '../substitutes';
+import {createRandomFractions} from '../seededRandom';
 
 /** The catalog's standard lifts, which come before their variations. Unknown ids are ignored. */
 // prettier-ignore
@@ -34,10 +35,6 @@ const FALLBACK_PATTERNS: Partial<Record<MovementPattern, MovementPattern[]>> = {
   hinge: ['hip_extension'],
   knee_flexion: ['hip_extension'],
 };
-
-/** Park-Miller generator constants. */
-const MODULUS = 2147483647;
-const MULTIPLIER = 48271;
 
 export type SelectExercise = (
   pattern: MovementPattern,
@@ -73,7 +70,7 @@ export function createExerciseSelector(
   experience: Experience,
   seed: number,
 ): SelectExercise {
-  const getRandomFraction = createRandomSource(seed);
+  const getRandomFraction = createRandomFractions(seed);
   const selectedIds = new Set<string>();
 
   function scoreExercise(exercise: Exercise, prefersBarbell: boolean): number {
@@ -106,15 +103,4 @@ export function createExerciseSelector(
     }
     return undefined;
   };
-}
-
-function createRandomSource(seed: number): () => number {
-  let state = (Math.abs(Math.trunc(seed)) % (MODULUS - 1)) + 1;
-  const getNextFraction = (): number => {
-    state = (state * MULTIPLIER) % MODULUS;
-    return state / MODULUS;
-  };
-  // The first value of a small seed is always close to 0.
-  getNextFraction();
-  return getNextFraction;
 }
