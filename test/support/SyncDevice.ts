@@ -1,12 +1,12 @@
 import {createConnectivityStandIn} from '../../dev/standIns/connectivity';
 import {createMemoryStorage} from '../../dev/standIns/storage';
-import {openLocalStore, type OpenedStore} from '../../src/db/openLocalStore';
+import type {OpenedStore} from '../../src/db/openLocalStore';
 import type {Clock} from '../../src/lib/clock';
 import {createObservable} from '../../src/lib/observable';
 import type {RecordChanges} from '../../src/models/collections';
-import {openPullCursors} from '../../src/sync/pullCursors';
+import {openSyncedStore} from '../../src/sync/openSyncedStore';
 import type {RemoteStore} from '../../src/sync/remoteStore';
-import {createSyncEngine, type SignInState, type SyncEngine} from '../../src/sync/syncEngine';
+import type {SignInState, SyncEngine} from '../../src/sync/syncEngine';
 import {TEST_DATE} from './records';
 
 interface SyncDeviceOptions {
@@ -41,20 +41,11 @@ export class SyncDevice {
       getToday: () => TEST_DATE,
       subscribe: () => () => {},
     };
-    const cursors = await openPullCursors(storage, uid);
     const onAccountDeleted = () => {
       this.hasSeenDeletion = true;
     };
-    this.store = await openLocalStore({uid, storage, clock});
-    this.engine = createSyncEngine({
-      store: this.store,
-      remote,
-      cursors,
-      clock,
-      connectivity,
-      signIn,
-      onAccountDeleted,
-    });
+    const options = {uid, storage, remote, clock, connectivity, signIn, onAccountDeleted};
+    ({store: this.store, engine: this.engine} = await openSyncedStore(options));
     return this;
   }
 

@@ -1,12 +1,12 @@
 import type {AccountUser} from '../../api/auth';
-import {openLocalStore, type OpenedStore} from '../../db/openLocalStore';
+import type {OpenedStore} from '../../db/openLocalStore';
 import {createSessionStorage} from '../../db/userStorage';
 import type {Observable} from '../../lib/observable';
 import type {AppServices} from '../../lib/services';
 import type {KeyValueStorage} from '../../lib/storage';
 import {createFirestoreRemote} from '../firestoreRemote';
-import {openPullCursors} from '../pullCursors';
-import {createSyncEngine, type SignInState, type SyncEngine} from '../syncEngine';
+import {openSyncedStore} from '../openSyncedStore';
+import type {SignInState, SyncEngine} from '../syncEngine';
 import {startSyncScheduler} from '../syncScheduler';
 
 export type SessionServices = Pick<
@@ -35,13 +35,10 @@ export async function openUserSession(options: UserSessionOptions): Promise<User
   const {user, services, signIn, isForeground, onAccountDeleted} = options;
   const {clock, connectivity, firebase} = services;
   const storage = createSessionStorage(services.storage, user.uid);
-  const remote = createFirestoreRemote(firebase, user.uid);
-  const cursors = await openPullCursors(storage, user.uid);
-  const store = await openLocalStore({uid: user.uid, storage, clock});
-  const engine = createSyncEngine({
-    store,
-    remote,
-    cursors,
+  const {store, engine} = await openSyncedStore({
+    uid: user.uid,
+    storage,
+    remote: createFirestoreRemote(firebase, user.uid),
     clock,
     connectivity,
     signIn,
