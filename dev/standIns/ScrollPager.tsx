@@ -1,4 +1,4 @@
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {startTransition, useEffect, useRef, useState, type ReactElement} from 'react';
 import {ScrollView, View, type LayoutChangeEvent} from 'react-native';
 import type {PagerProps} from '../../src/lib/services';
 
@@ -14,7 +14,8 @@ export function ScrollPager({pageIndex, onPageChange, children}: PagerProps): Re
   // A hidden screen measures 0 × 0, which would unmount the pages.
   function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
     if (layout.width > 0) {
-      setPageSize(layout);
+      // The native pager mounts its pages with the screen's body, which is a transition too.
+      startTransition(() => setPageSize(layout));
     }
   }
 

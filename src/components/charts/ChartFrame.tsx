@@ -1,10 +1,11 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {startTransition, useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   AccessibilityInfo,
   View,
   type AccessibilityActionEvent,
   type GestureResponderEvent,
+  type LayoutChangeEvent,
 } from 'react-native';
 import {clampValue} from '../../domain/clampValue';
 import {findNearestIndex, type ValueAxis} from '../../domain/progress/chartScale';
@@ -54,6 +55,13 @@ export function ChartFrame({
   const selectedIndex =
     touchFraction === undefined ? undefined : findNearestIndex(valueFractions, touchFraction);
 
+  /** The plot mounts in an interruptible render, and stays mounted while its screen is hidden. */
+  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    if (layout.width > 0) {
+      startTransition(() => setFrameWidth(layout.width));
+    }
+  }
+
   function selectValue({nativeEvent}: GestureResponderEvent): void {
     setTouchFraction((nativeEvent.locationX - plotLeft) / plotWidth);
   }
@@ -78,7 +86,7 @@ export function ChartFrame({
         {name: 'next', label: t('chart.nextValue')},
       ]}
       onAccessibilityAction={stepSelection}
-      onLayout={event => setFrameWidth(event.nativeEvent.layout.width)}
+      onLayout={handleLayout}
       onStartShouldSetResponder={() => true}
       onResponderGrant={selectValue}
       onResponderMove={selectValue}

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {TFunction} from 'i18next';
-import {useEffect, useMemo, useSyncExternalStore} from 'react';
+import {useDeferredValue, useEffect, useMemo, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getTimeZone} from 'react-native-localize';
 import {useReminderScheduler} from '../../contexts/ReminderSchedulerProvider';
@@ -41,7 +41,7 @@ export function useReminderEffects(): void {
   const navigation = useNavigation();
   const scheduler = useReminderScheduler();
   const {permission} = useNotificationPermission();
-  const context = usePlanContext();
+  const context = useDeferredValue(usePlanContext());
   const plan = useStableValue(useMemo(() => planReminders(context), [context]));
   const timeZone = useSyncExternalStore(clock.subscribe, getTimeZone);
 

@@ -24,7 +24,9 @@ export function ProgressScreen(): ReactElement {
   const today = useToday();
   const [rangeName, setRangeName] = useState<RangeName>('twelveWeeks');
   const [entryType, setEntryType] = useState<EntryType | null>(null);
-  const range = useMemo(() => getChartRange(rangeName, today), [rangeName, today]);
+  const range = useDeferredValue(
+    useMemo(() => getChartRange(rangeName, today), [rangeName, today]),
+  );
   // The longest range is read once, so that changing the range reads nothing.
   const yearRange = getChartRange('year', today);
   // Deferred, so that the charts mount in an interruptible render.

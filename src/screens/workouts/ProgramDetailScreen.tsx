@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {CatalogLoadState} from '../../components/CatalogLoadState';
@@ -16,9 +16,11 @@ export function ProgramDetailScreen({route}: RootScreenProps<'ProgramDetail'>): 
   const {programId} = route.params;
   const {programs, ...state} = usePrograms();
   const program = programs.find(({id}) => id === programId);
-  const enrollment = useStoreSelector(({enrollments}) =>
+  const storedEnrollment = useStoreSelector(({enrollments}) =>
     getOpenEnrollments(enrollments).find(other => other.programId === programId),
   );
+  // Enrolling replaces the whole screen, which a deferred render does without blocking input.
+  const enrollment = useDeferredValue(storedEnrollment);
 
   if (enrollment) {
     return <EnrolledProgramView enrollment={enrollment} program={program} />;

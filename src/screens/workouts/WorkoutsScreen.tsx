@@ -1,6 +1,6 @@
 import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
 import {useNavigation, useRoute, type RouteProp} from '@react-navigation/native';
-import {useDeferredValue, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '../../components/Button';
@@ -8,6 +8,7 @@ import {Plus} from '../../components/icons';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {TabScreen} from '../../components/TabScreen';
 import {useServices} from '../../contexts/ServicesContext';
+import {useStableCallback} from '../../hooks/useStableCallback';
 import type {TabParamList} from '../../navigation/types';
 import {LibraryPage} from './components/LibraryPage';
 import {MyWorkoutsPage} from './components/MyWorkoutsPage';
@@ -21,16 +22,21 @@ export function WorkoutsScreen(): ReactElement {
   const navigation = useNavigation();
   const tabNavigation = useNavigation<BottomTabNavigationProp<TabParamList, 'Workouts'>>();
   const {segment = 'mine'} = useRoute<RouteProp<TabParamList, 'Workouts'>>().params ?? {};
-  const selectSegment = (value: typeof segment | undefined): void =>
-    tabNavigation.setParams({segment: value});
+  const selectSegment = useStableCallback((value: typeof segment | undefined) =>
+    tabNavigation.setParams({segment: value}),
+  );
   // The off-screen pages mount in an interruptible render after the first frame.
   const areAllPagesMounted = useDeferredValue(true, false);
   const mountedSegments: readonly string[] = areAllPagesMounted ? SEGMENTS : [segment];
-  const pages = {
-    mine: <MyWorkoutsPage onBrowseLibrary={() => selectSegment('library')} />,
-    library: <LibraryPage />,
-    programs: <ProgramsPage />,
-  };
+  // Constant elements, so that a change of segment or focus renders none of the pages again.
+  const pages = useMemo(
+    () => ({
+      mine: <MyWorkoutsPage onBrowseLibrary={() => selectSegment('library')} />,
+      library: <LibraryPage />,
+      programs: <ProgramsPage />,
+    }),
+    [selectSegment],
+  );
 
   return (
     <TabScreen

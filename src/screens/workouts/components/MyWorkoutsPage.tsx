@@ -10,9 +10,10 @@ import {OfflineNotice} from '../../../components/OfflineNotice';
 import {useTabBarClearance} from '../../../components/TabScreen';
 import {createWorkoutDraft} from '../../../domain/workoutRecords';
 import {useStoreSelector} from '../../../hooks/store/useStoreSelector';
+import {useStableValue} from '../../../hooks/useStableValue';
 import {CustomExercisesCard} from './CustomExercisesCard';
 import {ScheduleSheet} from './ScheduleSheet';
-import {WorkoutCard} from './WorkoutCard';
+import {WorkoutCard, type WorkoutSheet} from './WorkoutCard';
 import {WorkoutMenu} from './WorkoutMenu';
 
 const PICTURE_SIZE = 130;
@@ -23,14 +24,16 @@ export function MyWorkoutsPage({onBrowseLibrary}: {onBrowseLibrary(): void}): Re
   const clearance = useTabBarClearance();
   const workouts = useStoreSelector(snapshot => snapshot.workouts);
   const workoutTasks = useStoreSelector(snapshot => snapshot.workoutTasks);
-  const [openSheet, setOpenSheet] = useState<{kind: 'menu' | 'schedule'; workoutId: string}>();
-  const drafts = useMemo(
-    () =>
-      workouts
-        .filter(({source}) => source === 'custom' || source === 'library')
-        .sort((first, second) => first.name.localeCompare(second.name))
-        .map(workout => createWorkoutDraft({workouts, workoutTasks}, workout)),
-    [workouts, workoutTasks],
+  const [openSheet, setOpenSheet] = useState<WorkoutSheet>();
+  const drafts = useStableValue(
+    useMemo(
+      () =>
+        workouts
+          .filter(({source}) => source === 'custom' || source === 'library')
+          .sort((first, second) => first.name.localeCompare(second.name))
+          .map(workout => createWorkoutDraft({workouts, workoutTasks}, workout)),
+      [workouts, workoutTasks],
+    ),
   );
   const selectedDraft = drafts.find(({id}) => id === openSheet?.workoutId);
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -41,13 +44,7 @@ export function MyWorkoutsPage({onBrowseLibrary}: {onBrowseLibrary(): void}): Re
       <FlatList
         data={drafts}
         keyExtractor={({id}) => id}
-        renderItem={({item}) => (
-          <WorkoutCard
-            draft={item}
-            onSchedule={() => setOpenSheet({kind: 'schedule', workoutId: item.id})}
-            onOpenMenu={() => setOpenSheet({kind: 'menu', workoutId: item.id})}
-          />
-        )}
+        renderItem={({item}) => <WorkoutCard draft={item} onOpenSheet={setOpenSheet} />}
         ListEmptyComponent={<NoWorkoutsCard onBrowseLibrary={onBrowseLibrary} />}
         ListFooterComponent={
           <View className="gap-2.5" style={{paddingBottom: clearance}}>

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Chip, ChipRow} from '../../../components/Chip';
 import {EmptyState} from '../../../components/EmptyState';
@@ -18,7 +18,10 @@ interface ProgramListProps {
 }
 
 /** The category chips, and the programs of the selected category with the best fit first. */
-export function ProgramList({programs, enrollments}: ProgramListProps): ReactElement {
+export const ProgramList = memo(function ProgramListView({
+  programs,
+  enrollments,
+}: ProgramListProps): ReactElement {
   const {t} = useTranslation(['workouts', 'common']);
   const navigation = useNavigation();
   const profile = useFitProfile();
@@ -74,4 +77,4 @@ export function ProgramList({programs, enrollments}: ProgramListProps): ReactEle
       )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 import {Card} from '../../../components/Card';
@@ -18,7 +18,8 @@ export function ProgramsPage(): ReactElement {
   const {t} = useTranslation(['workouts', 'common']);
   const navigation = useNavigation();
   const {programs, ...state} = usePrograms();
-  const enrollments = useStoreSelector(snapshot => snapshot.enrollments);
+  // Deferred, because another screen covers this page whenever the user changes an enrollment.
+  const enrollments = useDeferredValue(useStoreSelector(snapshot => snapshot.enrollments));
   return (
     <SegmentPage>
       {getOpenEnrollments(enrollments).map(enrollment => (

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 import {Button} from '../../../components/Button';
@@ -17,13 +17,20 @@ import {useWorkoutLabels} from '../../../hooks/workouts/useWorkoutLabels';
 
 const THUMBNAIL_COUNT = 4;
 
-interface WorkoutCardProps {
-  draft: WorkoutDraft;
-  onSchedule(): void;
-  onOpenMenu(): void;
+export interface WorkoutSheet {
+  kind: 'menu' | 'schedule';
+  workoutId: string;
 }
 
-export function WorkoutCard({draft, onSchedule, onOpenMenu}: WorkoutCardProps): ReactElement {
+interface WorkoutCardProps {
+  draft: WorkoutDraft;
+  onOpenSheet(sheet: WorkoutSheet): void;
+}
+
+export const WorkoutCard = memo(function WorkoutCardView({
+  draft,
+  onOpenSheet,
+}: WorkoutCardProps): ReactElement {
   const {t} = useTranslation('workouts');
   const navigation = useNavigation();
   const doToday = useDoToday();
@@ -66,7 +73,7 @@ export function WorkoutCard({draft, onSchedule, onOpenMenu}: WorkoutCardProps): 
           icon={Ellipsis}
           shape="small"
           accessibilityLabel={t('actions.moreLabel', {name})}
-          onPress={onOpenMenu}
+          onPress={() => onOpenSheet({kind: 'menu', workoutId: id})}
         />
       </View>
       <View className="flex-row flex-wrap gap-[7px]">
@@ -86,9 +93,9 @@ export function WorkoutCard({draft, onSchedule, onOpenMenu}: WorkoutCardProps): 
           variant="neutral"
           size="medium"
           className="grow"
-          onPress={onSchedule}
+          onPress={() => onOpenSheet({kind: 'schedule', workoutId: id})}
         />
       </View>
     </Card>
   );
-}
+});
