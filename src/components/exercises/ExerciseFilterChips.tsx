@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {EXERCISE_FOCUSES, isFilterActive, type ExerciseFilter} from '../../domain/exerciseFilter';
 import {useProfile} from '../../hooks/store/useProfile';
@@ -13,7 +13,10 @@ interface ExerciseFilterChipsProps {
 }
 
 /** The user's equipment, one focus and one kind of equipment combine. A second tap clears each. */
-export function ExerciseFilterChips({filter, onChange}: ExerciseFilterChipsProps): ReactElement {
+export const ExerciseFilterChips = memo(function ExerciseFilterChipsView({
+  filter,
+  onChange,
+}: ExerciseFilterChipsProps): ReactElement {
   const {t} = useTranslation(['exercises', 'common']);
   const profile = useProfile();
 
@@ -53,4 +56,4 @@ export function ExerciseFilterChips({filter, onChange}: ExerciseFilterChipsProps
       ))}
     </ChipRow>
   );
-}
+});

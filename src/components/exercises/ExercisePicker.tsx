@@ -1,8 +1,9 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useDeferredValue, useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {isFilterActive, type ExerciseFilter} from '../../domain/exerciseFilter';
+import {useStableCallback} from '../../hooks/useStableCallback';
 import type {Exercise} from '../../models/exercise';
 import {IconButton} from '../IconButton';
 import {Plus, Search, X, type IconComponent} from '../icons';
@@ -14,6 +15,9 @@ import {ExercisePickerFooter} from './ExercisePickerFooter';
 import {ExercisePickerRow} from './ExercisePickerRow';
 import {NewExerciseForm} from './NewExerciseForm';
 import {usePickerItems, type ExerciseSection, type PickerItem} from './usePickerItems';
+
+/** The margin that the list renders around its viewport. */
+const DRAW_DISTANCE_DP = 140;
 
 export interface ExercisePickerProps {
   /** Also receives an exercise that the user has just created. */
@@ -36,7 +40,9 @@ export function ExercisePicker({
   const [filter, setFilter] = useState<ExerciseFilter>({});
   const [isCreating, setIsCreating] = useState(false);
   const query = searchText.trim();
-  const items = usePickerItems(query, filter, leadingSection);
+  // The field shows a keystroke first, and the results follow in an interruptible render.
+  const items = useDeferredValue(usePickerItems(query, filter, leadingSection));
+  const selectExercise = useStableCallback(onSelect);
 
   const listRef = useRef<FlashListRef<PickerItem>>(null);
   useEffect(() => listRef.current?.scrollToOffset({offset: 0, animated: false}), [query, filter]);
@@ -55,7 +61,7 @@ export function ExercisePicker({
         exercise={exercise}
         subtitle={getSubtitle?.(exercise)}
         icon={selectIcon}
-        onPress={() => onSelect(exercise)}
+        onSelect={selectExercise}
       />
     );
   }
@@ -93,6 +99,7 @@ export function ExercisePicker({
           ref={listRef}
           data={items}
           renderItem={renderItem}
+          drawDistance={DRAW_DISTANCE_DP}
           keyExtractor={item => item.key}
           getItemType={item => item.type}
           // New results start at the best match, not at the row that was visible before.

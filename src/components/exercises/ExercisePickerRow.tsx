@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useExerciseLabels} from '../../hooks/catalog/useExerciseLabels';
@@ -13,17 +13,18 @@ interface ExercisePickerRowProps {
   /** Defaults to the muscles. */
   subtitle: string | undefined;
   icon: IconComponent;
-  onPress(): void;
+  onSelect(exercise: Exercise): void;
 }
 
-export function ExercisePickerRow({
+export const ExercisePickerRow = memo(function ExercisePickerRowView({
   exercise,
   subtitle,
   icon,
-  onPress,
+  onSelect,
 }: ExercisePickerRowProps): ReactElement {
   const {t} = useTranslation('exercises');
   const {formatMuscles} = useExerciseLabels();
+  const selectExercise = (): void => onSelect(exercise);
   return (
     <View className="pb-[7px]">
       <ExerciseRow
@@ -31,7 +32,7 @@ export function ExercisePickerRow({
         name={exercise.name}
         subtitle={subtitle ?? (formatMuscles(exercise.muscles) || undefined)}
         tag={exercise.isCustom && <Tag label={t('custom')} tone="accent" />}
-        onPress={onPress}
+        onPress={selectExercise}
         trailing={
           // Hidden from screen readers, because the row has the same action.
           <View aria-hidden>
@@ -40,11 +41,11 @@ export function ExercisePickerRow({
               variant="tinted"
               shape="small"
               accessibilityLabel={exercise.name}
-              onPress={onPress}
+              onPress={selectExercise}
             />
           </View>
         }
       />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import {useState, type ReactElement} from 'react';
+import {memo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {listBlockWeeks} from '../../domain/workouts/programWeeks';
@@ -15,7 +15,10 @@ interface ProgramPlanViewProps {
 }
 
 /** A card with one chip per block of weeks, and the sessions of the selected block. */
-export function ProgramPlanView({plan, initialWeekNumber = 1}: ProgramPlanViewProps): ReactElement {
+export const ProgramPlanView = memo(function ProgramPlanCard({
+  plan,
+  initialWeekNumber = 1,
+}: ProgramPlanViewProps): ReactElement {
   const {t} = useTranslation('workouts');
   const [weekNumber, setWeekNumber] = useState(initialWeekNumber);
   const blocks = listBlockWeeks(plan);
@@ -50,4 +53,4 @@ export function ProgramPlanView({plan, initialWeekNumber = 1}: ProgramPlanViewPr
       </View>
     </Card>
   );
-}
+});

@@ -1,9 +1,13 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Program} from '../../../models/program';
 import {OverviewCard} from './OverviewCard';
 
-export function ProgramOverview({program}: {program: Program}): ReactElement {
+export const ProgramOverview = memo(function ProgramOverviewView({
+  program,
+}: {
+  program: Program;
+}): ReactElement {
   const {t} = useTranslation(['workouts', 'common']);
   return (
     <OverviewCard
@@ -22,4 +26,4 @@ export function ProgramOverview({program}: {program: Program}): ReactElement {
       equipment={program.equipment}
     />
   );
-}
+});
