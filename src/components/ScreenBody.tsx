@@ -12,7 +12,7 @@ import {
 const IsBodyMountedContext = createContext(true);
 
 /**
- * Splits the opening of a route in two commits. The first has only the frame and the header, so the
+ * Splits the opening of a screen in two commits. The first has only the frame and the header, so the
  * transition starts at once. Each `ScreenBody` follows in a render that yields to input.
  */
 export function ScreenBodyScheduler({children}: PropsWithChildren): ReactElement {

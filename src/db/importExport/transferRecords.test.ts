@@ -53,7 +53,6 @@ function getExerciseMap(store) {
 async function importCsv(store, text, importId = 'import') {
   const {workouts} = parseWorkoutCsv(text, {defaultUnitSystem: 'metric'});
   const plan = createImportPlan({
-    uid: store.uid,
     entries: createImportEntries(workouts, store.uid),
     existingTasks: await store.readTasks(),
     exercises: getExerciseMap(store),

@@ -1,6 +1,5 @@
 import type {DailyTask} from '../../models/dailyTask';
 import type {Exercise, ExerciseMap} from '../../models/exercise';
-import {createDerivedId} from '../ids';
 import {getImportedNameKey, type ImportEntry} from './importEntries';
 
 /** The exercise that one name in a file maps to. */
@@ -18,7 +17,6 @@ export interface ExerciseMatch {
 export type MatchCorrections = Readonly<Record<string, string | null>>;
 
 export interface MatchContext {
-  uid: string;
   exercises: ExerciseMap;
   existingTasksById: ReadonlyMap<string, DailyTask>;
   corrections: MatchCorrections;
@@ -30,7 +28,7 @@ export interface MatchContext {
  */
 export function matchExercises(
   entries: readonly ImportEntry[],
-  {uid, exercises, existingTasksById, corrections}: MatchContext,
+  {exercises, existingTasksById, corrections}: MatchContext,
 ): Map<string, ExerciseMatch> {
   const idsByNameKey = indexExerciseNames([...exercises.values()]);
   const earlierIds = new Map<string, string>();
@@ -46,13 +44,12 @@ export function matchExercises(
   }
 
   const matches = new Map<string, ExerciseMatch>();
-  for (const [key, {exercise: parsedExercise}] of firstEntries) {
+  for (const [key, {exercise: parsedExercise, derivedExerciseId}] of firstEntries) {
     const {name, identity} = parsedExercise;
-    const derivedId = createDerivedId(uid, 'exercise', key);
     const fileId = identity?.exerciseId;
     // A custom exercise keeps its id from the file, but must not take that of a catalog exercise.
     const isFileIdFree = fileId && (exercises.get(fileId)?.isCustom ?? !exercises.has(fileId));
-    const customExerciseId = isFileIdFree ? fileId : derivedId;
+    const customExerciseId = isFileIdFree ? fileId : derivedExerciseId;
     const candidateIds =
       corrections[key] === null
         ? [customExerciseId]

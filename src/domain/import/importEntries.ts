@@ -8,6 +8,8 @@ export interface ImportEntry {
   taskId: string;
   /** Equal for the entries of one exercise. */
   matchKey: string;
+  /** The id of a custom exercise for `matchKey`. Hashed here, so that a correction stays fast. */
+  derivedExerciseId: string;
   /** The index among the entries of its date. */
   position: number;
   startedAt: number;
@@ -22,15 +24,18 @@ export function createImportEntries(
 ): ImportEntry[] {
   const entries: ImportEntry[] = [];
   const getNameMatchKey = memoizeByText(name => `name:${getImportedNameKey(name)}`);
+  const deriveExerciseId = memoizeByText(matchKey => createDerivedId(uid, 'exercise', matchKey));
   const assignTaskId = createTaskIdAssigner(uid);
 
   for (const workout of workouts) {
     for (const exercise of workout.exercises) {
       const {name, identity} = exercise;
+      const matchKey = identity?.exerciseId ? `id:${identity.exerciseId}` : getNameMatchKey(name);
       const previousEntry = entries[entries.length - 1];
       entries.push({
         taskId: assignTaskId(workout, exercise),
-        matchKey: identity?.exerciseId ? `id:${identity.exerciseId}` : getNameMatchKey(name),
+        matchKey,
+        derivedExerciseId: deriveExerciseId(matchKey),
         position: previousEntry?.workout.date === workout.date ? previousEntry.position + 1 : 0,
         startedAt: identity?.startedAt ?? workout.startedAt,
         workout,

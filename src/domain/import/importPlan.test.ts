@@ -16,7 +16,6 @@ function convertCsv(
 ) {
   const {workouts} = parseWorkoutCsv(text, {defaultUnitSystem: 'metric'});
   const plan = createImportPlan({
-    uid,
     entries: createImportEntries(workouts, uid),
     existingTasks: dailyTasks,
     exercises: new Map(

@@ -24,7 +24,6 @@ export interface ImportPlan {
 }
 
 export interface PlanInput {
-  uid: string;
   /** Oldest first. */
   entries: readonly ImportEntry[];
   /** Non-deleted tasks only, so that an undone import can be repeated. */

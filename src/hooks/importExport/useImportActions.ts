@@ -79,7 +79,7 @@ export function useImportActions(
         const {unitSystem, corrections} = entry;
         const source = {file, text: await file.readText(), unitSystem, corrections};
         const draft = await readImportDraft(source, {store, today: clock.getToday()}, onProgress);
-        const plan = createImportPlan({...draft, uid: store.uid, exercises: exerciseMap});
+        const plan = createImportPlan({...draft, exercises: exerciseMap});
         await storePlan(plan, entry, controls);
       }),
 

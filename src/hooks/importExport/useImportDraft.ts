@@ -29,9 +29,8 @@ export function useImportDraft({runOperation}: TransferRunner): ImportDraftState
   const [areUnitsSelected, setAreUnitsSelected] = useState(false);
 
   const preview = useMemo(
-    () =>
-      draft && {draft, plan: createImportPlan({...draft, uid: store.uid, exercises: exerciseMap})},
-    [draft, store.uid, exerciseMap],
+    () => draft && {draft, plan: createImportPlan({...draft, exercises: exerciseMap})},
+    [draft, exerciseMap],
   );
   const isPlanEmpty = preview?.plan.setCount === 0;
 

@@ -1,6 +1,7 @@
 import {usePreventRemove} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {Screen} from '../../../components/Screen';
+import {ScreenBodyScheduler} from '../../../components/ScreenBody';
 
 interface StepScreenProps {
   title: string;
@@ -12,5 +13,9 @@ interface StepScreenProps {
 
 export function TransferStepScreen(props: StepScreenProps): ReactElement {
   usePreventRemove(true, props.onBack);
-  return <Screen {...props} />;
+  return (
+    <ScreenBodyScheduler>
+      <Screen {...props} />
+    </ScreenBodyScheduler>
+  );
 }
