@@ -36,13 +36,9 @@ export function editTaskTarget(task: DailyTask, target: Target): DailyTask {
 
 /**
  * Returns `task` with `setLogs` and the `actual…` fields that summarize them. Logging a set ends
- * a skip, and the first set after an undo restarts `startedAt`. Removing the last set of a done
- * task undoes it.
+ * a skip, and the first set after an undo restarts `startedAt`.
  */
 export function replaceSetLogs(task: DailyTask, setLogs: SetLog[], now: number): DailyTask {
-  if (task.status === 'done' && setLogs.length === 0) {
-    return reopenTask(task, []);
-  }
   const updatedTask = {...task, setLogs, ...summarizeSetLogs(setLogs)};
   if (task.status === 'done' || setLogs.length <= task.setLogs.length) {
     return updatedTask;
@@ -92,6 +88,11 @@ export function reopenTask(task: DailyTask, setLogs: SetLog[]): DailyTask {
     setLogs,
     ...summarizeSetLogs(setLogs),
   };
+}
+
+/** Undoes `task` if it is done and has no set. */
+export function reopenEmptyTask(task: DailyTask): DailyTask {
+  return task.status === 'done' && task.setLogs.length === 0 ? reopenTask(task, []) : task;
 }
 
 /** Returns true if the sets of `task` repeat its target and so hold nothing that the user typed. */

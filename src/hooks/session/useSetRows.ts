@@ -5,7 +5,7 @@ import {isSameTarget} from '../../domain/progression';
 import {getPrefilledSets} from '../../domain/session/prefill';
 import {createSetRows, getLoggedSets, type SetRow} from '../../domain/session/setRows';
 import type {PriorHistory} from '../../domain/session/taskHistory';
-import {finishTask, replaceSetLogs} from '../../domain/taskUpdates';
+import {finishTask, reopenEmptyTask, replaceSetLogs} from '../../domain/taskUpdates';
 import type {SetLog} from '../../models/target';
 import {useUpdateTask} from '../tasks/useUpdateTask';
 
@@ -44,14 +44,26 @@ export function useSetRows({task, exercise}: PlanEntry, {lastSession}: PriorHist
   });
   useEffect(() => rebuildIfOutdated(), [prescriptionKey, task.setLogs]);
 
+  // The undo waits until the user leaves, so that ticking a set again loses no rating or time.
+  const isUndoPending = useRef(false);
+  const applyPendingUndo = useEffectEvent(() => {
+    if (isUndoPending.current) {
+      void updateTask(task, reopenEmptyTask);
+    }
+  });
+  useEffect(() => () => applyPendingUndo(), []);
+
   async function storeRows(
     nextRows: readonly SetRow[],
     options?: {finishesTask: boolean},
   ): Promise<boolean> {
+    const setLogs = getLoggedSets(nextRows);
+    isUndoPending.current =
+      task.status === 'done' && setLogs.length === 0 && !options?.finishesTask;
     setRows(nextRows);
     activeWriteCount.current += 1;
     const isStored = await updateTask(task, (currentTask, now) => {
-      const updatedTask = replaceSetLogs(currentTask, getLoggedSets(nextRows), now);
+      const updatedTask = replaceSetLogs(currentTask, setLogs, now);
       return options?.finishesTask ? finishTask(updatedTask, now) : updatedTask;
     });
     activeWriteCount.current -= 1;

@@ -54,6 +54,20 @@ describe('logging sets', () => {
     ).toBeOnTheScreen();
   });
 
+  test('ticking the only set of a done task again keeps the task done', async () => {
+    await renderOfflineApp(createSquatSeed([], {...SQUAT.target, sets: 1}));
+    await tickCheckbox('Complete Back squat');
+    await openTask('Back squat');
+
+    await pressCheckbox('Set 1 done');
+    await pressCheckbox('Set 1 done');
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('checkbox', {name: 'Complete Back squat', checked: true}),
+    ).toBeOnTheScreen();
+  });
+
   test('Save logs the sets as shown and returns to Today', async () => {
     await renderSquat();
     await typeText('Set 1 weight', '62,5');
