@@ -1,5 +1,10 @@
-import {createExercise, createTrainingData, TEST_DATE} from '../../test/support/records';
-import {addDays} from './dates';
+import {
+  createExercise,
+  createTask,
+  createTrainingData,
+  TEST_DATE,
+} from '../../test/support/records';
+import {addDays, getWeekStart} from './dates';
 import {createPlanContext} from './dayPlan';
 import {getEnrollmentChanges} from './enrollmentRecords';
 import {getMilestoneChanges} from './milestones';
@@ -56,4 +61,32 @@ test('keeps the only open enrollment when a later one has ended', () => {
   const enrollments = [createEnrollment(), createEnrollment({state: 'abandoned'})];
 
   expect(getChangedEnrollments(enrollments)).toEqual([]);
+});
+
+describe('after the last task of a completed program is undone', () => {
+  const changes = getEnrollmentChanges(program, [1], {
+    data: createTrainingData(),
+    exercises,
+    today: TEST_DATE,
+  });
+  const completed = {...changes.enrollments[0], state: 'completed'};
+
+  function getChangedStates(enrollments) {
+    const undoneTask = createTask({enrollmentId: completed.id, sessionIndex: 1, date: TEST_DATE});
+    const data = createTrainingData({
+      ...changes,
+      enrollments,
+      weeks: {[getWeekStart(TEST_DATE)]: [undoneTask]},
+    });
+    const context = createPlanContext(data, exercises, TEST_DATE);
+    return getMilestoneChanges(context, 5).enrollments.map(({state}) => state);
+  }
+
+  test('the program is active again', () => {
+    expect(getChangedStates([completed])).toEqual(['active']);
+  });
+
+  test('the program stays completed if another one is open', () => {
+    expect(getChangedStates([completed, createEnrollment()])).toEqual([]);
+  });
 });

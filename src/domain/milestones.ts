@@ -1,7 +1,7 @@
 import type {RecordChanges} from '../models/collections';
 import type {Enrollment} from '../models/enrollment';
 import {findNewBadges} from './badges';
-import {getSupersededEnrollments} from './enrollmentRecords';
+import {getOpenEnrollments, getSupersededEnrollments} from './enrollmentRecords';
 import {getEnrollmentProgress, type ProgramContext} from './programSessions';
 
 export type MilestoneChanges = Required<Pick<RecordChanges, 'userBadges' | 'enrollments'>>;
@@ -36,5 +36,8 @@ function getExpectedState(enrollment: Enrollment, context: ProgramContext): Enro
     finishedSessionCount === sessionCount - 1 &&
     lastAttempt?.sessionIndex === sessionCount - 1 &&
     lastAttempt.date === context.today;
-  return enrollment.state === 'completed' && isLastTaskUndone ? 'active' : enrollment.state;
+  // Beside an open enrollment, a reopened one would be superseded and lose its completion.
+  const canReopen =
+    enrollment.state === 'completed' && getOpenEnrollments(context.data.enrollments).length === 0;
+  return canReopen && isLastTaskUndone ? 'active' : enrollment.state;
 }
