@@ -39,13 +39,17 @@ export function ExercisePicker({
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<ExerciseFilter>({});
   const [isCreating, setIsCreating] = useState(false);
-  const query = searchText.trim();
-  // The field shows a keystroke first, and the results follow in an interruptible render.
-  const items = useDeferredValue(usePickerItems(query, filter, leadingSection));
+  // The field and the chips respond first, and the results follow in an interruptible render.
+  const query = useDeferredValue(searchText.trim());
+  const appliedFilter = useDeferredValue(filter);
+  const items = usePickerItems(query, appliedFilter, leadingSection);
   const selectExercise = useStableCallback(onSelect);
 
   const listRef = useRef<FlashListRef<PickerItem>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({offset: 0, animated: false}), [query, filter]);
+  useEffect(
+    () => listRef.current?.scrollToOffset({offset: 0, animated: false}),
+    [query, appliedFilter],
+  );
 
   function renderItem({item}: {item: PickerItem}): ReactElement {
     if (item.type === 'heading') {
@@ -111,7 +115,7 @@ export function ExercisePicker({
             <ExercisePickerFooter
               query={query}
               hasResults={items.length > 0}
-              isFiltered={isFilterActive(filter)}
+              isFiltered={isFilterActive(appliedFilter)}
               onClearFilter={() => setFilter({})}
               onCreate={() => setIsCreating(true)}
             />

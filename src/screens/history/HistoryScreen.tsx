@@ -1,4 +1,4 @@
-import {startTransition, useDeferredValue, useMemo, useState, type ReactElement} from 'react';
+import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {FlatList} from 'react-native';
 import {Button} from '../../components/Button';
@@ -46,10 +46,8 @@ export function HistoryScreen(): ReactElement {
   const emptyKey = selectedDate ? 'emptyDay' : 'emptyMonth';
 
   function changeMonth(nextMonthStart: string): void {
-    startTransition(() => {
-      setMonthStart(nextMonthStart);
-      setSelectedDate(undefined);
-    });
+    setMonthStart(nextMonthStart);
+    setSelectedDate(undefined);
   }
 
   function renderItem({item}: {item: HistoryItem}): ReactElement {

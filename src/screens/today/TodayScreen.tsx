@@ -1,4 +1,4 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useCallback, useDeferredValue, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {ErrorState} from '../../components/ErrorState';
@@ -24,7 +24,9 @@ export function TodayScreen(): ReactElement {
   const {formatDate} = useFormatters();
   const context = usePlanContext();
   const {today, summary} = context;
-  const [date, selectDate] = useSelectedDate(today);
+  const [selectedDate, selectDate] = useSelectedDate(today);
+  // The week strip responds first, and the day's rows follow in an interruptible render.
+  const date = useDeferredValue(selectedDate);
   const {plan, status, retry} = useDayPlan(date);
   const [isAdding, setIsAdding] = useState(false);
   const openAddTask = useCallback(() => setIsAdding(true), []);
@@ -51,6 +53,7 @@ export function TodayScreen(): ReactElement {
         isLoaded={status === 'ready'}
         plan={plan}
         context={context}
+        selectedDate={selectedDate}
         onSelectDate={selectDate}
       />
       {isToday && <RecoveryHint />}

@@ -1,5 +1,5 @@
 import {useRoute} from '@react-navigation/native';
-import {startTransition, useCallback, useEffect, useState} from 'react';
+import {useEffect, useState} from 'react';
 
 /**
  * Returns the date that Today shows. It returns to `today` when the day changes, and when another
@@ -9,10 +9,5 @@ export function useSelectedDate(today: string): [string, (date: string) => void]
   const {params} = useRoute();
   const [selectedDate, setSelectedDate] = useState<string>();
   useEffect(() => setSelectedDate(undefined), [today, params]);
-  // Another day mounts all of its rows, which a transition does without blocking input.
-  const selectDate = useCallback(
-    (date: string) => startTransition(() => setSelectedDate(date)),
-    [],
-  );
-  return [selectedDate ?? today, selectDate];
+  return [selectedDate ?? today, setSelectedDate];
 }

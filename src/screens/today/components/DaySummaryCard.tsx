@@ -15,6 +15,8 @@ interface DaySummaryCardProps {
   /** Until then `plan` is empty, and its totals would be wrong. */
   isLoaded: boolean;
   context: PlanContext;
+  /** It changes before `plan` does. */
+  selectedDate: string;
   onSelectDate(date: string): void;
 }
 
@@ -22,6 +24,7 @@ export function DaySummaryCard({
   plan,
   isLoaded,
   context,
+  selectedDate,
   onSelectDate,
 }: DaySummaryCardProps): ReactElement {
   return (
@@ -31,7 +34,7 @@ export function DaySummaryCard({
       ) : (
         <View className="h-[68px] rounded-row bg-surface-inset" />
       )}
-      <WeekStrip selectedDate={plan.date} context={context} onSelect={onSelectDate} />
+      <WeekStrip selectedDate={selectedDate} context={context} onSelect={onSelectDate} />
     </Card>
   );
 }
