@@ -5,6 +5,8 @@ import {createDoneTask, TEST_DATE} from '../../../test/support/records';
 import {StoreContext} from '../../contexts/StoreContext';
 import {openLocalStore} from '../../db/openLocalStore';
 import {addDays} from '../../domain/dates';
+import {createPlanContext} from '../../domain/dayPlan';
+import {CurrentPlanContext} from '../tasks/usePlanContext';
 import {useMonthWorkouts} from './useMonthWorkouts';
 
 test('reads only the weeks of the month from a history of 40,000 sets', async () => {
@@ -21,10 +23,15 @@ test('reads only the weeks of the month from a history of 40,000 sets', async ()
   await seedStore.waitForSummary();
   await seedStore.close();
   const store = await openLocalStore(options);
+  const planContext = createPlanContext(store.getSnapshot(), new Map(), TEST_DATE);
   const multiGet = jest.spyOn(options.storage, 'multiGet');
 
   const {result} = renderHook(() => useMonthWorkouts('2026-01-01'), {
-    wrapper: ({children}) => <StoreContext value={store}>{children}</StoreContext>,
+    wrapper: ({children}) => (
+      <StoreContext value={store}>
+        <CurrentPlanContext value={planContext}>{children}</CurrentPlanContext>
+      </StoreContext>
+    ),
   });
   await waitFor(() => expect(result.current.status).toBe('ready'));
 

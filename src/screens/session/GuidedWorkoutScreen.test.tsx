@@ -90,7 +90,7 @@ describe('summary', () => {
 
     await logSquatSets();
 
-    expect(screen.getByText('900 kg')).toBeOnTheScreen();
+    expect(await screen.findByText('900 kg')).toBeOnTheScreen();
     expect(await screen.findByText('First tick')).toBeOnTheScreen();
   });
 
