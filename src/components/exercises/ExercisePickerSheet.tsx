@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {Deferred} from '../Deferred';
 import {Sheet} from '../Sheet';
 import {ExercisePicker, type ExercisePickerProps} from './ExercisePicker';
 
@@ -17,7 +18,9 @@ export function ExercisePickerSheet({
 }: ExercisePickerSheetProps): ReactElement {
   return (
     <Sheet isOpen={isOpen} title={title} size="tall" onClose={onClose}>
-      <ExercisePicker {...pickerProps} />
+      <Deferred>
+        <ExercisePicker {...pickerProps} />
+      </Deferred>
     </Sheet>
   );
 }
