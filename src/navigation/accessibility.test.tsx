@@ -3,12 +3,14 @@ import {Pressable} from 'react-native';
 import {listControls} from '../../test/support/controls';
 import {TEST_DATE} from '../../test/support/records';
 import {renderApp, renderOfflineApp, renderSignedInApp} from '../../test/support/renderApp';
-import {PRO_ROUTE_VISITS, ROUTE_VISIT_SEED, ROUTE_VISITS} from '../../test/support/routeVisits';
+import {
+  ROUTE_VISIT_SEED,
+  ROUTE_VISITS,
+  ROUTE_WALKS,
+  WALK_TIMEOUT_MS,
+} from '../../test/support/routeVisits';
 import type {TestApp} from '../../test/support/TestApp';
 import {TestDevice} from '../../test/support/TestDevice';
-
-/** A walk loads every screen's modules, which is slow with a cold Jest cache. */
-const WALK_TIMEOUT_MS = 300_000;
 
 async function expectLabelledControls(app: TestApp, routeName: string) {
   await waitFor(() => {
@@ -52,10 +54,7 @@ test('ROUTE_VISITS covers every route and tab', async () => {
 });
 
 describe('every control has a role and a label', () => {
-  test.each([
-    ['a free user', false, ROUTE_VISITS],
-    ['a PRO user', true, PRO_ROUTE_VISITS],
-  ])(
+  test.each(ROUTE_WALKS)(
     'on every screen of %s',
     async (_, isPro, visits) => {
       const device = new TestDevice({today: TEST_DATE});

@@ -1,18 +1,18 @@
 import {expect, test} from '@jest/globals';
+import type {Page} from 'playwright-core';
 import {TEST_DATE} from '../support/records';
-import {PRO_ROUTE_VISITS, ROUTE_VISIT_SEED, ROUTE_VISITS} from '../support/routeVisits';
+import {ROUTE_VISIT_SEED, ROUTE_WALKS, WALK_TIMEOUT_MS} from '../support/routeVisits';
 import {setUpBrowser} from './support/setUpBrowser';
 import {listSmallTargets} from './support/touchTargets';
 
-/** A walk opens every screen, which is slow on a busy machine. */
-const WALK_TIMEOUT_MS = 300_000;
+/** A screen's body follows its header. The page is not idle while React has a render queued. */
+async function waitForRenders(page: Page) {
+  await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)));
+}
 
 const openPreview = setUpBrowser();
 
-test.each([
-  ['a free user', false, ROUTE_VISITS],
-  ['a PRO user', true, PRO_ROUTE_VISITS],
-])(
+test.each(ROUTE_WALKS)(
   'every control of %s is at least 44 dp square at a width of 390',
   async (_, isPro, visits) => {
     const app = await openPreview({today: TEST_DATE});
@@ -26,7 +26,9 @@ test.each([
         expectedName => window.tickset.navigationRef.getCurrentRoute()?.name === expectedName,
         routeName,
       );
+      await waitForRenders(app.page);
       await app.page.getByRole('progressbar', {name: 'Loading'}).first().waitFor({state: 'hidden'});
+      await waitForRenders(app.page);
       const targets = await listSmallTargets(app.page);
       smallTargets.push(...targets.map(target => `${routeName}: ${target}`));
     }

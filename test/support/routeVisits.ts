@@ -90,6 +90,13 @@ const PRO_ROUTE_NAMES = [
 ];
 
 /** The visits whose screens show more to a PRO user. */
-export const PRO_ROUTE_VISITS = ROUTE_VISITS.filter(({routeName}) =>
-  PRO_ROUTE_NAMES.includes(routeName),
-);
+const PRO_ROUTE_VISITS = ROUTE_VISITS.filter(({routeName}) => PRO_ROUTE_NAMES.includes(routeName));
+
+/** Rows for `test.each`: a description of the user, whether they have PRO, and their visits. */
+export const ROUTE_WALKS: [string, boolean, RouteVisit[]][] = [
+  ['a free user', false, ROUTE_VISITS],
+  ['a PRO user', true, PRO_ROUTE_VISITS],
+];
+
+/** A walk opens every screen, which is slow on a busy machine or with a cold Jest cache. */
+export const WALK_TIMEOUT_MS = 300_000;
