@@ -1,4 +1,4 @@
-import {useDeferredValue, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {matchesFilter, type ExerciseFilter} from '../../domain/exerciseFilter';
 import {createSearchIndex, searchExercises} from '../../domain/exerciseSearch';
@@ -14,8 +14,6 @@ export type PickerItem =
   | {type: 'heading'; key: string; title: string}
   | {type: 'exercise'; key: string; exercise: Exercise};
 
-const NO_EXERCISES: readonly Exercise[] = [];
-
 /** Returns the search results or, for an empty `query`, `leadingSection` and then the rest. */
 export function usePickerItems(
   query: string,
@@ -24,9 +22,7 @@ export function usePickerItems(
 ): PickerItem[] {
   const {t} = useTranslation('exercises');
   const {exercises} = useExercises();
-  // Indexed in a deferred render, so that it delays neither the sheet nor the first keystroke.
-  const indexedExercises = useDeferredValue(exercises, NO_EXERCISES);
-  const index = useMemo(() => createSearchIndex(indexedExercises), [indexedExercises]);
+  const index = useMemo(() => createSearchIndex(exercises), [exercises]);
 
   return useMemo(() => {
     if (query !== '') {

@@ -1,4 +1,4 @@
-import {getNormalizedWords} from '../exerciseNames';
+import {getNameKey, getNormalizedWords} from '../exerciseNames';
 import {createDerivedId} from '../ids';
 import {memoizeByText} from './memoizeByText';
 import type {ParsedExercise, ParsedWorkout} from './parsedExport';
@@ -49,7 +49,7 @@ export function createImportEntries(
 /** As `getNameKey`, except that word order separates "High to Low" from "Low to High". */
 export function getImportedNameKey(name: string): string {
   const words = getNormalizedWords(name);
-  return (words.includes('to') ? words : words.sort()).join(' ') || name;
+  return (words.includes('to') ? words.join(' ') : getNameKey(name)) || name;
 }
 
 /** Returns a function that gives each exercise of one file a distinct id: its own, or a derived one. */

@@ -41,7 +41,6 @@ function createImportedTask(
 ): DailyTask {
   const {workout, startedAt} = entry;
   const {setLogs, effort, identity} = entry.exercise;
-  const {actualSets, actualReps, actualSeconds, actualWeightKg} = summarizeSetLogs(setLogs);
   return {
     id: entry.taskId,
     updatedAt: 0,
@@ -63,10 +62,7 @@ function createImportedTask(
     // In Tickset's own CSV, a task without a workout name was added manually.
     workoutName: workout.name || (identity ? undefined : defaultWorkoutName),
     importId,
-    actualSets,
-    actualReps,
-    actualSeconds,
-    actualWeightKg,
+    ...summarizeSetLogs(setLogs),
   };
 }
 
