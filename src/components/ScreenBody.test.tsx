@@ -10,17 +10,21 @@ function MountLogger({name, log}) {
   return null;
 }
 
-test('mounts the body after the rest of the screen', () => {
-  const log = [];
-
-  render(
+function createScreenElement(log) {
+  return (
     <ScreenBodyScheduler>
       <ScreenBody>
         <MountLogger name="body" log={log} />
       </ScreenBody>
       <MountLogger name="footer" log={log} />
-    </ScreenBodyScheduler>,
+    </ScreenBodyScheduler>
   );
+}
+
+test('mounts the body after the rest of the screen', () => {
+  const log = [];
+
+  render(createScreenElement(log));
 
   expect(log).toEqual(['footer', 'body']);
 });
@@ -29,14 +33,7 @@ test('mounts a later body of the same screen at once', () => {
   const log = [];
   render(<ScreenBodyScheduler />);
 
-  screen.rerender(
-    <ScreenBodyScheduler>
-      <ScreenBody>
-        <MountLogger name="body" log={log} />
-      </ScreenBody>
-      <MountLogger name="footer" log={log} />
-    </ScreenBodyScheduler>,
-  );
+  screen.rerender(createScreenElement(log));
 
   expect(log).toEqual(['body', 'footer']);
 });

@@ -12,6 +12,12 @@ async function renderSquat(seed = createSquatSeed()) {
   return app;
 }
 
+async function openDoneSingleSetSquat() {
+  await renderOfflineApp(createSquatSeed([], {...SQUAT.target, sets: 1}));
+  await tickCheckbox('Complete Back squat');
+  await openTask('Back squat');
+}
+
 function getCheckedStates() {
   return screen
     .getAllByRole('checkbox', {name: /^Set \d done/})
@@ -42,9 +48,7 @@ describe('logging sets', () => {
   });
 
   test('unticking every set of a done task returns it to planned', async () => {
-    await renderOfflineApp(createSquatSeed([], {...SQUAT.target, sets: 1}));
-    await tickCheckbox('Complete Back squat');
-    await openTask('Back squat');
+    await openDoneSingleSetSquat();
 
     await pressCheckbox('Set 1 done');
     await pressButton('Back');
@@ -55,9 +59,7 @@ describe('logging sets', () => {
   });
 
   test('ticking the only set of a done task again keeps the task done', async () => {
-    await renderOfflineApp(createSquatSeed([], {...SQUAT.target, sets: 1}));
-    await tickCheckbox('Complete Back squat');
-    await openTask('Back squat');
+    await openDoneSingleSetSquat();
 
     await pressCheckbox('Set 1 done');
     await pressCheckbox('Set 1 done');

@@ -19,21 +19,9 @@ function createExport(format: 'strong' | 'hevy', setCount = 1240): string {
   return generateExport({format, setCount, exerciseNames: EXERCISE_NAMES, seed: 3});
 }
 
-async function pickFile(
-  app: PreviewApp,
-  text: string,
-  buttonName = 'Choose a CSV file',
-): Promise<void> {
+async function pickFile(app: PreviewApp, text: string, buttonName?: string): Promise<void> {
   await app.navigate('ImportExport');
-  const [fileChooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.page.getByRole('button', {name: buttonName}).click(),
-  ]);
-  await fileChooser.setFiles({
-    name: 'workout_data.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(text),
-  });
+  await app.pickFile(text, buttonName);
 }
 
 async function openPreview(app: PreviewApp): Promise<void> {

@@ -79,6 +79,17 @@ export class PreviewApp {
     return account;
   }
 
+  // `page.waitForFunction` does not await an asynchronous predicate.
+  async waitForFirstDownload(uid: string, timeoutMs = ACTION_TIMEOUT_MS): Promise<void> {
+    const deadline = Date.now() + timeoutMs;
+    while (!(await this.page.evaluate(id => window.tickset.isFirstDownloadDone(id), uid))) {
+      if (Date.now() > deadline) {
+        throw new Error(`The first download did not finish within ${timeoutMs} ms`);
+      }
+      await this.page.waitForTimeout(POLL_INTERVAL_MS);
+    }
+  }
+
   async navigate<Name extends keyof RootStackParamList>(
     name: Name,
     params?: RootStackParamList[Name],
@@ -92,6 +103,19 @@ export class PreviewApp {
   /** Presses the first button whose whole name is `name`, or matches it. */
   async pressButton(name: string | RegExp): Promise<void> {
     await this.page.getByRole('button', {name, exact: true}).first().click();
+  }
+
+  /** Presses the button that opens the file picker, and picks a CSV file with `text`. */
+  async pickFile(text: string, buttonName = 'Choose a CSV file'): Promise<void> {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.page.getByRole('button', {name: buttonName}).click(),
+    ]);
+    await fileChooser.setFiles({
+      name: 'workout_data.csv',
+      mimeType: 'text/csv',
+      buffer: Buffer.from(text),
+    });
   }
 
   async setOnline(isOnline: boolean): Promise<void> {
@@ -165,17 +189,6 @@ export class PreviewApp {
     }
     if (!(await this.page.evaluate(() => 'tickset' in window))) {
       throw new Error(`The preview did not start: ${this.pageErrors.join('\n')}`);
-    }
-  }
-
-  // `page.waitForFunction` does not await an asynchronous predicate.
-  private async waitForFirstDownload(uid: string): Promise<void> {
-    const deadline = Date.now() + ACTION_TIMEOUT_MS;
-    while (!(await this.page.evaluate(id => window.tickset.isFirstDownloadDone(id), uid))) {
-      if (Date.now() > deadline) {
-        throw new Error(`The first download did not finish within ${ACTION_TIMEOUT_MS} ms`);
-      }
-      await this.page.waitForTimeout(POLL_INTERVAL_MS);
     }
   }
 
